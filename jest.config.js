@@ -1,0 +1,25 @@
+const packagesToTransform = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "@gorhom",
+  "@?expo",
+  "standard-navigation",
+  "immer",
+  "react-redux",
+  "uuid",
+];
+
+module.exports = {
+  preset: "jest-expo/android",
+  resolver: "react-native-worklets/jest/resolver",
+  setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+  testMatch: ["**/*.test.ts?(x)"],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  transformIgnorePatterns: [
+    `node_modules/(?!${packagesToTransform.join("|")})`,
+  ],
+  fakeTimers: { enableGlobally: true },
+  // The first render compiles React Native when the transform cache is cold.
+  testTimeout: 120_000,
+};
