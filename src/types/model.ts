@@ -11,6 +11,13 @@ export interface Settings {
   vibrationOn: boolean;
   overlayOn: boolean;
   stationarySleepOn: boolean;
+  backoffOn: boolean;
+  /** Whether Monitor has offered `backoffOn`. It does so once. */
+  backoffOffer: "notDue" | "due" | "answered";
+  dailyPauseOn: boolean;
+  /** Minutes after local midnight. The period may cross midnight. */
+  dailyPauseStartMinute: number;
+  dailyPauseEndMinute: number;
   theme: ThemeSetting;
   noticeAcknowledged: boolean;
   notifPermissionAsked: boolean;

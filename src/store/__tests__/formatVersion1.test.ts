@@ -67,3 +67,15 @@ test("format version 1 reports its interrupted session", async () => {
     stoppedBySystem: true,
   });
 });
+
+test("settings that the stored row lacks take their defaults", async () => {
+  const { store } = await openStore(createFixtureStorage());
+
+  expect(store.getState().settings).toMatchObject({
+    backoffOn: false,
+    backoffOffer: "notDue",
+    dailyPauseOn: false,
+    dailyPauseStartMinute: 22 * 60,
+    dailyPauseEndMinute: 7 * 60,
+  });
+});

@@ -18,6 +18,7 @@ export type FieldSchemas<Row> = {
 };
 
 const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
+const minuteOfDaySchema = v.pipe(countSchema, v.ltValue(24 * 60));
 const dateSchema = v.pipe(v.string(), v.isoDate());
 
 const dayRecordSchema: v.GenericSchema<DayRecord> = v.pipe(
@@ -51,6 +52,11 @@ export const settingsSchemas: Required<FieldSchemas<Settings>> = {
   vibrationOn: v.boolean(),
   overlayOn: v.boolean(),
   stationarySleepOn: v.boolean(),
+  backoffOn: v.boolean(),
+  backoffOffer: v.picklist(["notDue", "due", "answered"]),
+  dailyPauseOn: v.boolean(),
+  dailyPauseStartMinute: minuteOfDaySchema,
+  dailyPauseEndMinute: minuteOfDaySchema,
   theme: v.picklist(["light", "dark", "auto"]),
   noticeAcknowledged: v.boolean(),
   notifPermissionAsked: v.boolean(),
