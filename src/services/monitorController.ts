@@ -1,0 +1,207 @@
+import { Mutex } from "async-mutex";
+import mitt from "mitt";
+import type { Persistence } from "@/src/store/persistence/persistence";
+import {
+  endSession,
+  setStartError,
+  startSession,
+} from "@/src/store/slices/monitorSlice";
+import { updateSettings } from "@/src/store/slices/settingsSlice";
+import type { AppStore } from "@/src/store/store";
+import type { DeviceUpdate, Subscription } from "@/src/types/device";
+import type { PauseDuration, StartError } from "@/src/types/model";
+import type { NotifierEvent } from "@/src/types/notifier";
+import type { Services } from "@/src/types/services";
+import { MonitorLoop, type ReadingListener } from "./monitorLoop";
+import { NotificationQueue } from "./notificationQueue";
+import { Recorder } from "./recorder";
+import { runReportingErrors } from "./runReportingErrors";
+import { UpdateScheduler } from "./updateScheduler";
+import { WarningPresenter } from "./warningPresenter";
+
+/**
+ * Runs the commands of the screens and the notification actions, one at a time. It lives outside
+ * React because Android unmounts the React tree while the service keeps running.
+ */
+export class MonitorController {
+  readonly events = mitt<{
+    bodyPressed: undefined;
+    blockStateChanged: undefined;
+  }>();
+  private readonly commandMutex = new Mutex();
+  private readonly notifications: NotificationQueue;
+  private readonly presenter: WarningPresenter;
+  private readonly recorder: Recorder;
+  private readonly loop: MonitorLoop;
+
+  constructor(
+    private readonly services: Services,
+    private readonly store: AppStore,
+    private readonly persistence: Persistence,
+  ) {
+    const { device, notifier, appVisibility, errorReporter } = services;
+    this.notifications = new NotificationQueue(notifier, errorReporter);
+    this.presenter = new WarningPresenter(services, store, this.notifications);
+    this.recorder = new Recorder(store, persistence);
+    const scheduler = new UpdateScheduler(device, errorReporter);
+    this.loop = new MonitorLoop(
+      device,
+      store,
+      scheduler,
+      this.notifications,
+      this.presenter,
+      this.recorder,
+    );
+
+    device.addUpdateListener((update) => this.handleUpdate(update));
+    notifier.setEventHandler((event) => this.handleNotifierEvent(event));
+    appVisibility.addListener((isVisible) =>
+      this.handleVisibilityChange(isVisible),
+    );
+  }
+
+  startMonitoring(): Promise<void> {
+    return this.runCommand(async () => {
+      if (this.loop.isStarted) return;
+      this.store.dispatch(setStartError(await this.openSession()));
+    });
+  }
+
+  /** With no session running, this clears what a system stop left: the banner and the watchdog. */
+  stopMonitoring(): Promise<void> {
+    return this.runCommand(async () => {
+      await this.closeSession({ stoppedBySystem: false });
+      await this.notifications.cancelAll();
+    });
+  }
+
+  pauseMonitoring(duration: PauseDuration): Promise<void> {
+    return this.runSessionCommand(() => this.loop.pauseLoop(duration));
+  }
+
+  resumeMonitoring(): Promise<void> {
+    return this.runSessionCommand(() => this.loop.resumeLoop());
+  }
+
+  /** While a listener is registered, the sensors run and updates arrive at 10 Hz. */
+  addReadingListener(listener: ReadingListener): Subscription {
+    return this.loop.addReadingListener(listener);
+  }
+
+  /** Shows a warning without recording it. Resolves false when it could not be shown. */
+  async sendTestWarning(): Promise<boolean> {
+    const { delivery } = await this.presenter.showWarning(
+      this.services.device.getState(),
+    );
+    return delivery;
+  }
+
+  flushRecords(): Promise<void> {
+    return this.recorder.flushRecords(this.services.device.getState());
+  }
+
+  deleteAllRecords(): Promise<void> {
+    return this.recorder.deleteAllRecords();
+  }
+
+  /** Resolves null when the session is running. */
+  private async openSession(): Promise<StartError | null> {
+    const { device, notifier, errorReporter } = this.services;
+    try {
+      const permission = await notifier.requestPermission();
+      this.store.dispatch(updateSettings({ notifPermissionAsked: true }));
+      if (permission === "denied") return "permissionDenied";
+    } catch (error) {
+      errorReporter.report(error);
+      return "startFailed";
+    }
+
+    const isRunning =
+      (await this.notifications.startService(device.getState())) &&
+      (await this.loop.startLoop());
+    if (!isRunning) {
+      await this.closeSession({ stoppedBySystem: false });
+      return "startFailed";
+    }
+    const deviceState = device.getState();
+    this.store.dispatch(startSession({ epochMs: deviceState.epochMs }));
+    void this.notifications.renewWatchdog(deviceState);
+    void this.flushRecords();
+    return null;
+  }
+
+  private async closeSession(cause: {
+    stoppedBySystem: boolean;
+  }): Promise<void> {
+    this.store.dispatch(endSession(cause));
+    await this.loop.stopLoop();
+    // Android may kill the process as soon as the service stops, so the flush comes first.
+    await this.flushRecords();
+    await this.notifications.stopService();
+  }
+
+  /** Renews the watchdog while the service runs. Otherwise ends the session and leaves the watchdog to report it. */
+  private verifySession(): Promise<void> {
+    return this.runCommand(async () => {
+      const { device } = this.services;
+      if (!this.loop.isStarted) return;
+      if (device.isForegroundServiceRunning()) {
+        void this.notifications.renewWatchdog(device.getState());
+      } else {
+        await this.closeSession({ stoppedBySystem: true });
+      }
+    });
+  }
+
+  private handleUpdate(update: DeviceUpdate): void {
+    this.loop.handleUpdate(update);
+    if (
+      this.loop.isStarted &&
+      this.notifications.isWatchdogRenewalDue(update)
+    ) {
+      void this.verifySession();
+    }
+  }
+
+  private handleVisibilityChange(isVisible: boolean): void {
+    if (isVisible) {
+      this.presenter.disableOverlayIfRevoked();
+      void this.verifySession();
+    } else {
+      void this.flushRecords();
+    }
+  }
+
+  private async handleNotifierEvent(event: NotifierEvent): Promise<void> {
+    switch (event) {
+      case "pause":
+        return this.pauseMonitoring("fifteenMinutes");
+      case "resume":
+        return this.resumeMonitoring();
+      case "stop":
+        return this.stopMonitoring();
+      case "watchdogDelivered":
+        return this.verifySession();
+      case "persistentDismissed":
+        return this.notifications.invalidatePersistent();
+      case "bodyPressed":
+      case "blockStateChanged":
+        return this.events.emit(event);
+    }
+  }
+
+  /** With no session running, the command came from a notification that outlived its process: remove that. */
+  private runSessionCommand(command: () => void): Promise<void> {
+    return this.runCommand(async () => {
+      if (this.loop.isStarted) command();
+      else await this.notifications.stopService();
+    });
+  }
+
+  private runCommand(command: () => Promise<void>): Promise<void> {
+    return this.commandMutex.runExclusive(async () => {
+      await this.persistence.waitForRehydration();
+      await runReportingErrors(this.services.errorReporter, command);
+    });
+  }
+}
