@@ -1,0 +1,68 @@
+import { setImmediate } from "node:timers/promises";
+import { updateSettings } from "@/src/store/slices/settingsSlice";
+import type { Settings } from "@/src/types/model";
+import { FakePhone } from "@/test/fakes/fakePhone";
+import { VirtualClock } from "@/test/fakes/virtualClock";
+import type { TraceRow } from "./parseTrace";
+
+interface ReplayResult {
+  warningCount: number;
+  warningTimesMs: number[];
+  monitoredSec: number;
+  belowSec: number;
+}
+
+const START_EPOCH_MS = Date.UTC(2027, 0, 1, 12);
+
+/** Plays `rows` through the production controller and a fresh store, in the background, in virtual time. */
+export async function replayTrace(
+  rows: TraceRow[],
+  settings: Partial<Settings>,
+): Promise<ReplayResult> {
+  const firstTimeMs = rows[0]?.timeMs ?? 0;
+  const lastTimeMs = rows.at(-1)?.timeMs ?? 0;
+  const clock = new VirtualClock(START_EPOCH_MS, setImmediate);
+
+  // Created before the device's timers, so that a row precedes an update that is due at the same time.
+  let rowIndex = 0;
+  const rowTimer = clock.createTimer(async () => {
+    const row = rows[rowIndex++];
+    rowTimer.dueMs = (rows[rowIndex]?.timeMs ?? Infinity) - firstTimeMs;
+    if (row) await applyRow(phone, row);
+  });
+
+  const phone = new FakePhone(clock);
+  phone.device.motion = null;
+  const { store, persistence, controller } = phone.launchProcess();
+  await persistence.waitForRehydration();
+  store.dispatch(updateSettings(settings));
+  await controller.startMonitoring();
+  phone.appVisibility.setVisible(false);
+
+  rowTimer.dueMs = 0;
+  await clock.advanceTime(lastTimeMs - firstTimeMs);
+  await controller.stopMonitoring();
+
+  const records = Object.values(store.getState().records.days);
+  return {
+    warningCount: records.reduce((sum, record) => sum + record.warningCount, 0),
+    warningTimesMs: phone.notifier.warningCalls.map(
+      (call) => firstTimeMs + call.elapsedRealtimeMs,
+    ),
+    monitoredSec: records.reduce((sum, record) => sum + record.monitoredSec, 0),
+    belowSec: records.reduce((sum, record) => sum + record.belowSec, 0),
+  };
+}
+
+async function applyRow(
+  { device, clock }: FakePhone,
+  row: TraceRow,
+): Promise<void> {
+  device.setCovered(row.proximityNear);
+  if (row.screenOn !== device.getState().screenOn) {
+    device.setScreenOn(row.screenOn);
+    // Lets the controller enable the sensors before this row's sample.
+    await clock.flushPromises();
+  }
+  device.pushSample(row);
+}
