@@ -39,7 +39,6 @@ const importZones = [
 const nativePackages = [
   "@notifee/react-native",
   "@react-native-async-storage/async-storage",
-  "expo-constants",
   "expo-intent-launcher",
   "expo-network",
 ];
