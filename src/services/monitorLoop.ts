@@ -137,10 +137,9 @@ export class MonitorLoop {
     angleDeg: number,
     update: DeviceUpdate,
   ): Promise<void> {
-    const { backoffOn, backoffOffer } = this.store.getState().settings;
+    const { backoffOffer } = this.store.getState().settings;
     const { consecutiveWarningCount } = this.detection.warningState;
     if (
-      !backoffOn &&
       backoffOffer === "notDue" &&
       consecutiveWarningCount >= BACKOFF_OFFER_WARNING_COUNT
     ) {

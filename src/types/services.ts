@@ -10,16 +10,18 @@ export interface KeyValueStorage {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
-/** Each `open` call rejects when the phone lacks that settings Activity. */
+export type SettingsPage =
+  | "app"
+  | "notifications"
+  | "warningChannel"
+  | "doNotDisturb"
+  | "batteryExclusion"
+  | "overlay";
+
 export interface SystemSettings {
   isBatteryOptimized(): Promise<boolean>;
-  openBatteryExclusionDialog(): Promise<void>;
-  openBatterySettings(): Promise<void>;
-  openAppSettings(): Promise<void>;
-  openNotificationSettings(): Promise<void>;
-  openWarningChannelSettings(options: WarningOptions): Promise<void>;
-  openDoNotDisturbSettings(): Promise<void>;
-  openOverlaySettings(): Promise<void>;
+  /** `warningOptions` selects the channel of the `warningChannel` page. Rejects when the phone lacks the page. */
+  openPage(page: SettingsPage, warningOptions: WarningOptions): Promise<void>;
 }
 
 export interface Sharing {

@@ -1,19 +1,10 @@
-import type { SystemSettings } from "@/src/types/services";
+import type { SettingsPage, SystemSettings } from "@/src/types/services";
 import type { FakeAppVisibility } from "./fakeAppVisibility";
 import { FaultInjector } from "./faultInjector";
 
-type SettingsPage =
-  | "batteryExclusion"
-  | "battery"
-  | "app"
-  | "notifications"
-  | "warningChannel"
-  | "doNotDisturb"
-  | "overlay";
-
 /** A system page covers the app until `closePage` is called. */
 export class FakeSystemSettings implements SystemSettings {
-  readonly faults = new FaultInjector<"isBatteryOptimized" | "openPage">();
+  readonly faults = new FaultInjector<keyof SystemSettings>();
   batteryOptimized = true;
   currentPage: SettingsPage | null = null;
 
@@ -26,26 +17,15 @@ export class FakeSystemSettings implements SystemSettings {
     );
   }
 
-  openBatteryExclusionDialog = (): Promise<void> =>
-    this.openPage("batteryExclusion");
-  openBatterySettings = (): Promise<void> => this.openPage("battery");
-  openAppSettings = (): Promise<void> => this.openPage("app");
-  openNotificationSettings = (): Promise<void> =>
-    this.openPage("notifications");
-  openWarningChannelSettings = (): Promise<void> =>
-    this.openPage("warningChannel");
-  openDoNotDisturbSettings = (): Promise<void> => this.openPage("doNotDisturb");
-  openOverlaySettings = (): Promise<void> => this.openPage("overlay");
-
-  closePage(): void {
-    this.currentPage = null;
-    this.appVisibility.setVisible(true);
-  }
-
-  private openPage(page: SettingsPage): Promise<void> {
+  openPage(page: SettingsPage): Promise<void> {
     return this.faults.runCall("openPage", () => {
       this.currentPage = page;
       this.appVisibility.setVisible(false);
     });
+  }
+
+  closePage(): void {
+    this.currentPage = null;
+    this.appVisibility.setVisible(true);
   }
 }

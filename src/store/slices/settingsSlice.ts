@@ -24,6 +24,7 @@ const settingsSlice = createSlice({
   reducers: {
     updateSettings(state, action: PayloadAction<Partial<Settings>>) {
       Object.assign(state, action.payload);
+      if (state.backoffOn) state.backoffOffer = "answered";
     },
   },
 });

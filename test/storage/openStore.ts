@@ -1,7 +1,7 @@
 import { FakeErrorReporter } from "@/test/fakes/fakeErrorReporter";
 import { FakeStorage } from "@/test/fakes/fakeStorage";
 import formatVersion1Rows from "@/test/fixtures/formatVersion1.json";
-import { createAppStore } from "../store";
+import { createAppStore } from "@/src/store/store";
 
 export function createFixtureStorage() {
   const storage = new FakeStorage();

@@ -1,10 +1,10 @@
 import type { WarningEvent } from "@/src/types/model";
 import { FakeErrorReporter } from "@/test/fakes/fakeErrorReporter";
 import { MAX_ROW_BYTES, type FakeStorage } from "@/test/fakes/fakeStorage";
-import { encodeRow } from "../persistence/rowFormat";
-import { addToDayRecord } from "../slices/recordsSlice";
-import { updateSettings } from "../slices/settingsSlice";
-import { createAppStore } from "../store";
+import { encodeRow } from "@/src/store/persistence/rowFormat";
+import { addToDayRecord } from "@/src/store/slices/recordsSlice";
+import { updateSettings } from "@/src/store/slices/settingsSlice";
+import { createAppStore } from "@/src/store/store";
 import { createFixtureStorage, openStore } from "./openStore";
 
 const RECORDS_KEY = "persist:records";

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import ScreenScrollView from "@/src/components/common/ScreenScrollView";
+import StorageAlerts from "@/src/components/common/StorageAlerts";
+import LiveGauge from "@/src/components/gauge/LiveGauge";
+import BackoffOffer from "@/src/components/monitor/BackoffOffer";
+import BlockedWarningsAlert from "@/src/components/monitor/BlockedWarningsAlert";
+import ControlPanel from "@/src/components/monitor/ControlPanel";
+import StoppedBySystemAlert from "@/src/components/monitor/StoppedBySystemAlert";
+import NoticeSheet from "@/src/components/notice/NoticeSheet";
+import { useAppSelector } from "@/src/hooks/useStore";
+
+export default function MonitorScreen(): ReactNode {
+  const isStarted = useAppSelector(
+    (state) => state.monitor.status !== "stopped",
+  );
+  const stoppedBySystem = useAppSelector(
+    (state) => state.monitor.stoppedBySystem,
+  );
+
+  return (
+    <>
+      <ScreenScrollView>
+        <StorageAlerts />
+        {isStarted && <BlockedWarningsAlert />}
+        {stoppedBySystem ? <StoppedBySystemAlert /> : <BackoffOffer />}
+        <LiveGauge />
+        <ControlPanel />
+      </ScreenScrollView>
+      <NoticeSheet />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import ScreenScrollView from "@/src/components/common/ScreenScrollView";
+import StorageAlerts from "@/src/components/common/StorageAlerts";
+import AppSection from "@/src/components/settings/AppSection";
+import QuietSection from "@/src/components/settings/QuietSection";
+import ReliabilitySection from "@/src/components/settings/ReliabilitySection";
+import WarningRuleSection from "@/src/components/settings/WarningRuleSection";
+import WarningStyleSection from "@/src/components/settings/WarningStyleSection";
+
+export default function SettingsScreen(): ReactNode {
+  return (
+    <ScreenScrollView>
+      <StorageAlerts />
+      <WarningRuleSection />
+      <WarningStyleSection />
+      <QuietSection />
+      <ReliabilitySection />
+      <AppSection />
+    </ScreenScrollView>
+  );
+}

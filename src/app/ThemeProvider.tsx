@@ -1,0 +1,28 @@
+import { StatusBar } from "expo-status-bar";
+import { useMemo, type PropsWithChildren, type ReactNode } from "react";
+import { useColorScheme } from "react-native";
+import { PaperProvider } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+import { useAppSelector } from "@/src/hooks/useStore";
+import { createAppTheme } from "@/src/ui/styles/themes";
+
+export default function ThemeProvider({
+  children,
+}: PropsWithChildren): ReactNode {
+  const themeSetting = useAppSelector((state) => state.settings.theme);
+  const systemScheme = useColorScheme();
+  const reduceMotion = useReducedMotion();
+  const isDark =
+    (themeSetting === "auto" ? systemScheme : themeSetting) === "dark";
+  const theme = useMemo(
+    () => createAppTheme(isDark, reduceMotion),
+    [isDark, reduceMotion],
+  );
+
+  return (
+    <PaperProvider theme={theme}>
+      <StatusBar style={isDark ? "light" : "dark"} />
+      {children}
+    </PaperProvider>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { COMMON_TEXT } from "@/src/constants/strings/common";
+import { useSystemActions } from "@/src/hooks/useSystemActions";
+import { formatShareText } from "@/src/lib/recordText";
+import type { DayRecord } from "@/src/types/model";
+import ActionButton from "../common/ActionButton";
+import Panel from "../common/Panel";
+import DayFigures from "./DayFigures";
+
+export default function TodaySummary({
+  record,
+}: {
+  record: DayRecord;
+}): ReactNode {
+  const { shareText } = useSystemActions();
+
+  return (
+    <Panel>
+      <DayFigures record={record} />
+      <ActionButton
+        mode="contained"
+        icon="share-variant"
+        disabled={record.monitoredSec === 0}
+        onPress={() => void shareText(formatShareText(record))}
+      >
+        {COMMON_TEXT.share}
+      </ActionButton>
+    </Panel>
+  );
+}
