@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import ScreenScrollView from "@/src/components/common/ScreenScrollView";
 import StorageAlerts from "@/src/components/common/StorageAlerts";
 import LiveGauge from "@/src/components/gauge/LiveGauge";
@@ -19,14 +20,22 @@ export default function MonitorScreen(): ReactNode {
 
   return (
     <>
-      <ScreenScrollView>
+      <ScreenScrollView style={styles.subject}>
         <StorageAlerts />
         {isStarted && <BlockedWarningsAlert />}
         {stoppedBySystem ? <StoppedBySystemAlert /> : <BackoffOffer />}
         <LiveGauge />
+      </ScreenScrollView>
+      <ScreenScrollView style={styles.controls}>
         <ControlPanel />
       </ScreenScrollView>
       <NoticeSheet />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  subject: { flex: 1 },
+  // The controls stay in view under any alert, and scroll on their own when large text makes them tall.
+  controls: { flexGrow: 0, maxHeight: "65%" },
+});

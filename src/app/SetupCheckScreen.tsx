@@ -1,5 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import ActionButton from "@/src/components/common/ActionButton";
+import Chevron from "@/src/components/common/Chevron";
 import ListRow from "@/src/components/common/ListRow";
 import Panel from "@/src/components/common/Panel";
 import ScreenScrollView from "@/src/components/common/ScreenScrollView";
@@ -13,8 +15,10 @@ import { useStatusText } from "@/src/hooks/useStatusText";
 import { useSystemActions } from "@/src/hooks/useSystemActions";
 import { useSystemStatus } from "@/src/hooks/useSystemStatus";
 import { formatSetupReport, listSetupChecks } from "@/src/lib/setupChecks";
+import type { AppNavigation } from "@/src/types/navigation";
 
 export default function SetupCheckScreen(): ReactNode {
+  const navigation = useNavigation<AppNavigation>();
   const { controller, services } = useRuntime();
   const sensorStatus = useSensorStatus();
   const systemStatus = useSystemStatus();
@@ -48,6 +52,10 @@ export default function SetupCheckScreen(): ReactNode {
           icon="gauge"
           title={SETUP_CHECK_TEXT.monitoring}
           description={statusText}
+          trailing={<Chevron />}
+          onPress={() =>
+            navigation.navigate("Tabs", { screen: "Monitor" }, { pop: true })
+          }
         />
         {checks.map((check) => (
           <SetupCheckRow key={check.id} check={check} />

@@ -2,21 +2,30 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useAppTheme } from "@/src/hooks/useAppTheme";
+import { SPACING } from "@/src/ui/styles/metrics";
 import ActionButton from "./ActionButton";
 import IconText from "./IconText";
 import Panel from "./Panel";
+
+interface Action {
+  label: string;
+  onPress: () => void;
+}
 
 interface Props {
   kind: "error" | "suggestion";
   title: string;
   body: string;
-  actions: { label: string; onPress: () => void }[];
+  links?: Action[];
+  /** The first action is emphasized. */
+  actions?: Action[];
 }
 
 export default function AlertCard({
   kind,
   title,
   body,
+  links,
   actions,
 }: Props): ReactNode {
   const { colors } = useAppTheme();
@@ -34,20 +43,36 @@ export default function AlertCard({
         };
 
   return (
-    <Panel style={{ backgroundColor, gap: 4 }}>
+    <Panel style={{ backgroundColor, gap: 6 }}>
       <IconText role="alert" icon={icon} variant="titleMedium" color={color}>
         {title}
       </IconText>
       <Text variant="bodyMedium" style={{ color }}>
         {body}
       </Text>
-      {actions.length > 0 && (
-        <View style={styles.actions}>
-          {actions.map(({ label, onPress }) => (
+      {links && (
+        <View style={styles.links}>
+          {links.map(({ label, onPress }) => (
             <ActionButton
               key={label}
+              accessibilityRole="link"
               textColor={color}
-              labelStyle={styles.actionLabel}
+              labelStyle={styles.linkLabel}
+              onPress={onPress}
+            >
+              {label}
+            </ActionButton>
+          ))}
+        </View>
+      )}
+      {actions && (
+        <View style={styles.actions}>
+          {actions.map(({ label, onPress }, index) => (
+            <ActionButton
+              key={label}
+              mode={index === 0 ? "outlined" : "text"}
+              textColor={color}
+              style={{ borderColor: color }}
               onPress={onPress}
             >
               {label}
@@ -61,11 +86,17 @@ export default function AlertCard({
 
 const styles = StyleSheet.create({
   // The negative margins offset the buttons' padding, which aligns their labels with the text.
-  actions: {
+  links: {
     flexDirection: "row",
     flexWrap: "wrap",
     marginHorizontal: -12,
-    marginBottom: -12,
+    marginVertical: -6,
   },
-  actionLabel: { textDecorationLine: "underline" },
+  linkLabel: { textDecorationLine: "underline" },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACING.small,
+    marginTop: 4,
+  },
 });

@@ -20,7 +20,7 @@ export default function StorageAlerts(): ReactNode {
           key={fault}
           kind="error"
           {...STORAGE_TEXT[fault]}
-          actions={fault === "newerFormat" ? [] : [retryAction]}
+          actions={fault === "newerFormat" ? undefined : [retryAction]}
         />
       ))}
       {contentRepaired && (

@@ -10,15 +10,21 @@ import { createArcPath, DIAL_RADIUS, getDialPoint } from "./geometry";
 const ARC_WIDTH = 20;
 const ARC_RADIUS = DIAL_RADIUS - 18;
 const ARC_GAP_DEG = 0.5;
+const LABEL_SIZE = 13;
+const MIN_LABEL_SIZE_DP = 11;
 const THRESHOLD_LABEL_RADIUS = ARC_RADIUS - 28;
+
+interface Props {
+  thresholdDeg: number;
+  isDisabled: boolean;
+  canvasScale: number;
+}
 
 export default function Dial({
   thresholdDeg,
   isDisabled,
-}: {
-  thresholdDeg: number;
-  isDisabled: boolean;
-}): ReactNode {
+  canvasScale,
+}: Props): ReactNode {
   const { colors } = useAppTheme();
   const goodStartDeg = thresholdDeg + SLIGHTLY_LOW_BAND_DEG;
   const arcs: { band: Band; startDeg: number; endDeg: number }[] = [
@@ -49,10 +55,10 @@ export default function Dial({
       <G
         fill={colors.onSurfaceVariant}
         fontFamily={FONT_FAMILIES.bold}
-        fontSize={15}
+        fontSize={Math.max(LABEL_SIZE, MIN_LABEL_SIZE_DP / canvasScale)}
         textAnchor="middle"
       >
-        <SvgText {...getDialPoint(0, ARC_RADIUS)} dy={18}>
+        <SvgText {...getDialPoint(0, ARC_RADIUS)} dy={20}>
           0°
         </SvgText>
         <SvgText
@@ -61,7 +67,7 @@ export default function Dial({
         >{`${thresholdDeg}°`}</SvgText>
         <SvgText
           {...getDialPoint(UPRIGHT_DEG, ARC_RADIUS)}
-          dy={18}
+          dy={20}
         >{`${UPRIGHT_DEG}°`}</SvgText>
       </G>
     </CanvasLayer>

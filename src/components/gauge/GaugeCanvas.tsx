@@ -62,7 +62,11 @@ function GaugeCanvas({
             canvasScale={canvasScale}
           />
         )}
-        <Dial thresholdDeg={thresholdDeg} isDisabled={isDisabled} />
+        <Dial
+          thresholdDeg={thresholdDeg}
+          isDisabled={isDisabled}
+          canvasScale={canvasScale}
+        />
         {band && <Needle angleDeg={angleDeg} canvasScale={canvasScale} />}
       </View>
     </View>

@@ -23,7 +23,7 @@ export default function StoppedBySystemAlert(): ReactNode {
       kind="error"
       title={title}
       body={body}
-      actions={[
+      links={[
         {
           label: batteryHelp,
           onPress: () => void openSettingsPage(batteryPage),
@@ -32,6 +32,8 @@ export default function StoppedBySystemAlert(): ReactNode {
           label: protectedAppHelp,
           onPress: () => navigation.navigate("PowerSaverHelp"),
         },
+      ]}
+      actions={[
         { label: startAgain, onPress: () => void controller.startMonitoring() },
         {
           label: COMMON_TEXT.dismiss,

@@ -34,6 +34,10 @@ export default function SwitchRow({
         <View aria-hidden style={styles.switch}>
           <Switch
             value={isOn}
+            trackColor={{
+              false: colors.outlineVariant,
+              true: colors.inversePrimary,
+            }}
             thumbColor={isOn ? colors.primary : colors.outline}
           />
         </View>

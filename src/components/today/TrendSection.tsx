@@ -59,16 +59,16 @@ export default function TrendSection({
           color={colors.bandFill.good}
           description={describeTrend(points)}
         />
-        <SegmentedChoice
-          options={RANGE_OPTIONS}
-          value={dayCount}
-          onChange={setDayCount}
-        />
         {values.includes(null) && (
           <SecondaryText variant="bodySmall">
             {TODAY_TEXT.trendLegend}
           </SecondaryText>
         )}
+        <SegmentedChoice
+          options={RANGE_OPTIONS}
+          value={dayCount}
+          onChange={setDayCount}
+        />
       </Panel>
     </Section>
   );
