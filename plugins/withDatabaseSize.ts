@@ -4,7 +4,7 @@ import {
   type ConfigPlugin,
 } from "expo/config-plugins";
 
-/** Raises AsyncStorage's 6 MB ceiling to fit 90 days of warnings at the shortest interval. */
+/** Raises AsyncStorage's 6 MB size limit to fit 90 days of warnings at the shortest interval. */
 const withDatabaseSize: ConfigPlugin = (config) =>
   withGradleProperties(config, (gradleConfig) => {
     AndroidConfig.BuildProperties.updateAndroidBuildProperty(

@@ -16,22 +16,25 @@ export function useSystemActions(): SystemActions {
   const showSnackbar = useSnackbar();
   const warningOptions = useWarningOptions();
 
-  async function runAction(
-    action: () => Promise<void>,
-    failureMessage: string,
-  ): Promise<boolean> {
-    const succeeded = await runReportingErrors(errorReporter, action);
-    if (!succeeded) showSnackbar(failureMessage);
-    return succeeded;
+  function openPage(page: SettingsPage): Promise<boolean> {
+    return runReportingErrors(errorReporter, () =>
+      systemSettings.openPage(page, warningOptions),
+    );
   }
 
   return {
-    openSettingsPage: (page) =>
-      runAction(
-        () => systemSettings.openPage(page, warningOptions),
-        COMMON_TEXT.settingsPageFailed,
-      ),
-    shareText: (message) =>
-      runAction(() => sharing.shareText(message), COMMON_TEXT.shareFailed),
+    openSettingsPage: async (page) => {
+      // Manufacturers omit some pages. App info always exists and links to the app's other settings.
+      const isOpen = (await openPage(page)) || (await openPage("app"));
+      if (!isOpen) showSnackbar(COMMON_TEXT.settingsPageFailed);
+      return isOpen;
+    },
+    shareText: async (message) => {
+      const isOpen = await runReportingErrors(errorReporter, () =>
+        sharing.shareText(message),
+      );
+      if (!isOpen) showSnackbar(COMMON_TEXT.shareFailed);
+      return isOpen;
+    },
   };
 }

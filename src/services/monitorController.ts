@@ -140,25 +140,30 @@ export class MonitorController {
     await this.notifications.stopService();
   }
 
-  /** Renews the watchdog while the service runs. Otherwise ends the session and leaves the watchdog to report it. */
+  /** Renews the watchdog while the service runs. Otherwise ends the session and tells the user. */
   private verifySession(): Promise<void> {
     return this.runCommand(async () => {
-      const { device } = this.services;
+      const { device, appVisibility } = this.services;
       if (!this.loop.isStarted) return;
       if (device.isForegroundServiceRunning()) {
         void this.notifications.renewWatchdog(device.getState());
-      } else {
-        await this.closeSession({ stoppedBySystem: true });
+        return;
+      }
+      await this.closeSession({ stoppedBySystem: true });
+      if (!appVisibility.isVisible()) {
+        await this.notifications.expediteWatchdog(device.getState());
       }
     });
   }
 
   private handleUpdate(update: DeviceUpdate): void {
     this.loop.handleUpdate(update);
-    if (
-      this.loop.isStarted &&
-      this.notifications.isWatchdogRenewalDue(update)
-    ) {
+    if (!this.loop.isStarted) return;
+    // From Android 9, a background app gets no samples without its foreground service.
+    const hasLostService =
+      this.store.getState().monitor.sensorUnavailable &&
+      !this.services.device.isForegroundServiceRunning();
+    if (hasLostService || this.notifications.isWatchdogRenewalDue(update)) {
       void this.verifySession();
     }
   }
@@ -183,7 +188,7 @@ export class MonitorController {
       case "watchdogDelivered":
         return this.verifySession();
       case "persistentDismissed":
-        return this.notifications.invalidatePersistent();
+        return this.notifications.invalidatePersistentNotification();
       case "bodyPressed":
       case "blockStateChanged":
         return this.events.emit(event);

@@ -121,7 +121,11 @@ export class MonitorLoop {
 
     const angleDeg = this.detection.tilt?.angleDeg ?? null;
     if (this.isStarted) {
-      this.notifications.updatePersistent(this.snapshot, angleDeg, update);
+      this.notifications.updatePersistentNotification(
+        this.snapshot,
+        angleDeg,
+        update,
+      );
       if (this.recorder.isFlushDue(update))
         void this.recorder.flushRecords(update);
     }

@@ -7,6 +7,7 @@ import type {
   UpdateOptions,
   Vector,
 } from "@/src/types/device";
+import type { AppVisibility } from "@/src/types/services";
 import { FaultInjector } from "./faultInjector";
 import { ListenerSet } from "./listenerSet";
 import { createHandheldMotion, type Motion } from "./motion";
@@ -41,6 +42,7 @@ export class FakeDevice implements DeviceSensors {
 
   constructor(
     private readonly clock: VirtualClock,
+    private readonly appVisibility: AppVisibility,
     readonly isForegroundServiceRunning: () => boolean,
   ) {
     this.sampleTimer = clock.createTimer(() => {
@@ -88,10 +90,12 @@ export class FakeDevice implements DeviceSensors {
     return this.listeners.addListener(listener);
   }
 
-  /** A hardware event. It is dropped unless the sensors are registered. */
+  /** A hardware event. It is dropped unless the sensors are registered and the app or its service is in the foreground. */
   pushSample({ x, y, z }: Vector): void {
     const { elapsedRealtimeMs } = this.clock;
     if (!this.areSensorsRegistered || !this.accelerometerPresent) return;
+    if (!this.isForegroundServiceRunning() && !this.appVisibility.isVisible())
+      return;
     if (elapsedRealtimeMs - this.lastSampleMs < MIN_SAMPLE_SPACING_MS) return;
     this.lastSampleMs = elapsedRealtimeMs;
     this.bufferedSamples.push({ elapsedRealtimeMs, x, y, z });

@@ -38,7 +38,11 @@ export class FakePhone implements Services {
   killCount = 0;
 
   constructor(readonly clock: VirtualClock) {
-    this.device = new FakeDevice(clock, () => this.notifier.isServiceRunning);
+    this.device = new FakeDevice(
+      clock,
+      this.appVisibility,
+      () => this.notifier.isServiceRunning,
+    );
     this.notifier = new FakeNotifier(clock, () => this.launchProcess());
     this.overlay = new FakeOverlay(clock);
   }

@@ -4,7 +4,7 @@ import { FaultInjector } from "./faultInjector";
 const BYTES_PER_MB = 1024 * 1024;
 export const MAX_ROW_BYTES = 2 * BYTES_PER_MB;
 
-/** AsyncStorage on Android: an oversized row can be written but not read, and the database has a ceiling. */
+/** AsyncStorage on Android: an oversized row can be written but not read, and the database has a size limit. */
 export class FakeStorage implements KeyValueStorage {
   readonly faults = new FaultInjector<keyof KeyValueStorage>();
   readonly unreadableKeys = new Set<string>();

@@ -5,6 +5,7 @@ import { FaultInjector } from "./faultInjector";
 /** A system page covers the app until `closePage` is called. */
 export class FakeSystemSettings implements SystemSettings {
   readonly faults = new FaultInjector<keyof SystemSettings>();
+  readonly missingPages = new Set<SettingsPage>();
   batteryOptimized = true;
   currentPage: SettingsPage | null = null;
 
@@ -19,6 +20,9 @@ export class FakeSystemSettings implements SystemSettings {
 
   openPage(page: SettingsPage): Promise<void> {
     return this.faults.runCall("openPage", () => {
+      if (this.missingPages.has(page)) {
+        throw new Error(`No Activity found for page "${page}"`);
+      }
       this.currentPage = page;
       this.appVisibility.setVisible(false);
     });

@@ -1,5 +1,5 @@
 export interface VirtualTimer {
-  /** Monotonic time of the next run. `Infinity` disarms the timer, as does each run. */
+  /** Monotonic time of the next run. `Infinity` cancels the timer, as does each run. */
   dueMs: number;
   run: () => Promise<void> | void;
 }

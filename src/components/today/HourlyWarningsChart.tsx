@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
-import { COMMON_TEXT } from "@/src/constants/strings/common";
 import { TODAY_TEXT } from "@/src/constants/strings/today";
 import { useAppTheme } from "@/src/hooks/useAppTheme";
 import { useHourlyWarnings } from "@/src/hooks/useHourlyWarnings";
@@ -28,7 +27,9 @@ export default function HourlyWarningsChart({
         <SecondaryText role="alert">
           {TODAY_TEXT.warningsLoadFailed}
         </SecondaryText>
-        <ActionButton onPress={retryLoad}>{COMMON_TEXT.tryAgain}</ActionButton>
+        <ActionButton onPress={retryLoad}>
+          {TODAY_TEXT.reloadWarnings}
+        </ActionButton>
       </>
     );
   }

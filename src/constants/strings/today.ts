@@ -13,6 +13,7 @@ export const TODAY_TEXT = {
   warningsByHour: "Warnings by hour",
   noWarnings: "No warnings on this day.",
   warningsLoadFailed: "This day's warnings couldn't be opened.",
+  reloadWarnings: "Load again",
   formatDayCount: (dayCount: number): string => `${dayCount} days`,
 };
 

@@ -42,7 +42,7 @@ export const LIGHT_COLORS = {
   },
   band: { lookingDown: "#B0381F", slightlyLow: "#8A5D00", good: "#3B6B2A" },
   /** The gauge's arcs carry no text, so they are brighter than `band`. */
-  bandFill: { lookingDown: "#D2573A", slightlyLow: "#BF8300", good: "#5A9444" },
+  bandFill: { lookingDown: "#D2573A", slightlyLow: "#B47A00", good: "#5A9444" },
 };
 
 export const DARK_COLORS: typeof LIGHT_COLORS = {

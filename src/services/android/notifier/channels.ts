@@ -1,4 +1,4 @@
-// Android freezes a channel's importance, sound and vibration at creation. To change one, use a new id.
+// A channel's importance, sound and vibration are immutable after creation. To change one, use a new id.
 import { AndroidImportance, type AndroidChannel } from "@notifee/react-native";
 import { CHANNEL_TEXT } from "@/src/constants/strings/notifications";
 import type { WarningOptions } from "@/src/types/notifier";

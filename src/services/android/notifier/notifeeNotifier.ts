@@ -30,6 +30,7 @@ import {
 /** Create it from the entry file, so that Notifee's handlers exist before a headless task runs. */
 export class NotifeeNotifier implements Notifier {
   private readonly service = new ForegroundService();
+  private lastWatchdogId: string | undefined;
 
   async requestPermission(): Promise<PermissionResult> {
     return parsePermission(await notifee.requestPermission());
@@ -56,8 +57,10 @@ export class NotifeeNotifier implements Notifier {
     );
   }
 
-  stopService(): Promise<void> {
-    return this.service.stopService();
+  async stopService(): Promise<void> {
+    await this.service.stopService();
+    // An update that was posted after Android stopped the service is not removed with it.
+    await notifee.cancelDisplayedNotification(PERSISTENT_ID);
   }
 
   async showWarning(options: WarningOptions): Promise<void> {
@@ -71,17 +74,22 @@ export class NotifeeNotifier implements Notifier {
   }
 
   async renewWatchdog(triggerEpochMs: number): Promise<void> {
-    // Listed natively, because an earlier process may have created them.
+    // The native lists cover earlier processes, but a watchdog that is being delivered can be in neither.
     const scheduledIds = await notifee.getTriggerNotificationIds();
     const displayedIds = (await notifee.getDisplayedNotifications()).map(
       ({ id }) => id,
     );
-    const previousIds = [...scheduledIds, ...displayedIds].filter(isWatchdogId);
+    const previousIds = [
+      ...new Set([...scheduledIds, ...displayedIds, this.lastWatchdogId]),
+    ].filter(isWatchdogId);
 
-    await notifee.createTriggerNotification(createWatchdogNotification(), {
-      type: TriggerType.TIMESTAMP,
-      timestamp: triggerEpochMs,
-    });
+    this.lastWatchdogId = await notifee.createTriggerNotification(
+      createWatchdogNotification(),
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: triggerEpochMs,
+      },
+    );
     if (previousIds.length > 0)
       await notifee.cancelAllNotifications(previousIds);
   }

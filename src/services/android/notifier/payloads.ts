@@ -69,7 +69,7 @@ export function createWarningNotification(
   };
 }
 
-/** Notifee deletes a trigger's row asynchronously, which can disarm a new trigger with the same id. */
+/** Notifee deletes a trigger's row asynchronously, which can delete the row of a new trigger with the same id. */
 export function createWatchdogNotification(): Notification {
   return {
     id: `${WATCHDOG_ID_PREFIX}${createUuid()}`,
