@@ -44,7 +44,7 @@ const nativePackages = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(["android", "**/dist", "**/.expo", ".cache", "coverage"]),
+  globalIgnores(["android", "**/dist", "**/.expo", "coverage"]),
   expoConfig,
   {
     files: ["**/*.{ts,tsx}"],
@@ -88,7 +88,7 @@ module.exports = defineConfig([
     rules: { "@typescript-eslint/explicit-function-return-type": "off" },
   },
   {
-    files: ["dev/**"],
+    files: ["dev/**", "test/setup.ts"],
     rules: { "no-console": "off" },
   },
 ]);

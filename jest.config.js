@@ -5,6 +5,7 @@ const packagesToTransform = [
   "@gorhom",
   "@?expo",
   "standard-navigation",
+  "color",
   "immer",
   "react-redux",
   "uuid",
@@ -15,7 +16,11 @@ module.exports = {
   resolver: "react-native-worklets/jest/resolver",
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
   testMatch: ["**/*.test.ts?(x)"],
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/$1",
+    // The entry that Metro loads. The worklets in the CommonJS build capture all of react-native.
+    "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+  },
   transformIgnorePatterns: [
     `node_modules/(?!${packagesToTransform.join("|")})`,
   ],

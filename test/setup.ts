@@ -10,3 +10,11 @@ jest.mock(
 );
 
 setUpTests();
+
+// The bottom sheet looks up a native view handle, which the test renderer cannot provide.
+const logWarning = console.warn;
+jest.spyOn(console, "warn").mockImplementation((...parameters: unknown[]) => {
+  if (parameters[0] !== "Couldn't find the scrollable node handle id!") {
+    logWarning(...parameters);
+  }
+});
