@@ -30,7 +30,6 @@ export function parseTrace(content: Buffer): TraceRow[] {
   try {
     rows = parse<TraceRow, CsvRecord>(content, {
       bom: true,
-      delimiter: [",", ";", "\t"],
       record_delimiter: ["\r\n", "\n", "\r"],
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
@@ -59,7 +58,7 @@ function parseHeader(header: string[]): string[] {
   if (missingColumns.length > 0) {
     throw new TraceError(
       1,
-      `the header row is missing required columns: ${missingColumns.join(", ")}`,
+      `the header row must be the first row and comma-separated; missing columns: ${missingColumns.join(", ")}`,
     );
   }
   for (const column of [...REQUIRED_COLUMNS, ...OPTIONAL_COLUMNS]) {
