@@ -13,7 +13,6 @@ import { ListenerSet } from "./listenerSet";
 import { createHandheldMotion, type Motion } from "./motion";
 import type { VirtualClock, VirtualTimer } from "./virtualClock";
 
-const SAMPLING_PERIOD_MS = 100;
 const MIN_SAMPLE_SPACING_MS = 80;
 
 /** Mirrors modules/posture-device in virtual time. */
@@ -22,6 +21,7 @@ export class FakeDevice implements DeviceSensors {
   readonly listeners = new ListenerSet<DeviceUpdate>();
   /** Null makes the accelerometer silent. */
   motion: Motion | null = createHandheldMotion(70);
+  samplingPeriodMs = 100;
   accelerometerPresent = true;
   proximitySensorPresent = true;
   keyguardLocked = false;
@@ -46,7 +46,7 @@ export class FakeDevice implements DeviceSensors {
     readonly isForegroundServiceRunning: () => boolean,
   ) {
     this.sampleTimer = clock.createTimer(() => {
-      this.sampleTimer.dueMs = clock.elapsedRealtimeMs + SAMPLING_PERIOD_MS;
+      this.sampleTimer.dueMs = clock.elapsedRealtimeMs + this.samplingPeriodMs;
       if (this.motion) this.pushSample(this.motion(clock.elapsedRealtimeMs));
     });
     this.updateTimer = clock.createTimer(() => {
@@ -133,7 +133,7 @@ export class FakeDevice implements DeviceSensors {
     if (needsSensors === this.areSensorsRegistered) return;
     this.areSensorsRegistered = needsSensors;
     this.sampleTimer.dueMs = needsSensors
-      ? this.clock.elapsedRealtimeMs + SAMPLING_PERIOD_MS
+      ? this.clock.elapsedRealtimeMs + this.samplingPeriodMs
       : Infinity;
     this.bufferedSamples = [];
     this.proximityNear = false;
