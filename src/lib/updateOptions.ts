@@ -37,17 +37,23 @@ export function getUpdateOptions(
   };
 }
 
+/** Shortens the last interval before a warning is due, then follows each sample until one fires it. */
 function getBackgroundIntervalMs({
   device,
   detection,
   settings,
 }: UpdateOptionsInput): number {
-  const isBelow =
-    detection.tilt !== null && detection.tilt.angleDeg < settings.thresholdDeg;
   const remainingMs =
     getWarningDueMs(detection.warningState, settings) -
     device.elapsedRealtimeMs;
-  return isBelow && remainingMs <= BACKGROUND_UPDATE_INTERVAL_MS
-    ? SAMPLE_PERIOD_MS
-    : BACKGROUND_UPDATE_INTERVAL_MS;
+  if (remainingMs > 0) {
+    return Math.min(
+      Math.max(remainingMs, SAMPLE_PERIOD_MS),
+      BACKGROUND_UPDATE_INTERVAL_MS,
+    );
+  }
+  // Within the hysteresis a warning stays due without firing, possibly for minutes.
+  const isBelow =
+    detection.tilt !== null && detection.tilt.angleDeg < settings.thresholdDeg;
+  return isBelow ? SAMPLE_PERIOD_MS : BACKGROUND_UPDATE_INTERVAL_MS;
 }
