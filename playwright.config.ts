@@ -14,7 +14,9 @@ export default defineConfig({
     baseURL: `http://localhost:${PORT}`,
     viewport: { width: 900, height: 1000 },
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+      executablePath: which.sync(
+        String(process.env.CHROMIUM_PATH ?? "chromium"),
+      ),
     },
   },
   webServer: {

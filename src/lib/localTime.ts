@@ -1,6 +1,6 @@
 import { UTCDate } from "@date-fns/utc";
-import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
+import { formatISO } from "date-fns/formatISO";
 import { lightFormat } from "date-fns/lightFormat";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/src/constants/time";
 import type { WallClock } from "@/src/types/device";
@@ -19,7 +19,7 @@ export function getDayStartMs(localMs: number): number {
 }
 
 export function formatLocalDate(localMs: number): LocalDate {
-  return lightFormat(new UTCDate(localMs), "yyyy-MM-dd");
+  return formatISO(new UTCDate(localMs), { representation: "date" });
 }
 
 export function getLocalDate(clock: WallClock): LocalDate {
@@ -41,7 +41,7 @@ export function getNextOccurrenceMs(
 }
 
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  return formatLocalDate(addDays(new UTCDate(date), dayCount).getTime());
+  return formatLocalDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 /** Lists `dayCount` dates in ascending order, ending with `lastDate`. */

@@ -23,7 +23,7 @@ export interface Settings {
   notifPermissionAsked: boolean;
 }
 
-export type MonitorStatus = "stopped" | "monitoring" | "paused" | "sleeping";
+type MonitorStatus = "stopped" | "monitoring" | "paused" | "sleeping";
 
 export type SleepReason =
   "screenOff" | "locked" | "call" | "covered" | "faceDown" | "stationary";

@@ -55,6 +55,7 @@ export function emitBackgroundEvent(event: Event) {
 
 export function emitForegroundEvent(event: Event) {
   DeviceEventEmitter.emit(EVENT_NAME, event);
+  return Promise.resolve();
 }
 
 async function runService(notification: Notification) {

@@ -47,5 +47,5 @@ test.each([
   const parseText = () => parseTrace(Buffer.from(text));
 
   expect(parseText).toThrow(expectedCause);
-  expect(parseText).toThrow(expect.objectContaining({ lineNumber }));
+  expect(parseText).toThrow(expect.objectContaining({ lineNumber }) as Error);
 });

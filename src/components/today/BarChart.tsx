@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Line, Rect, Svg } from "react-native-svg";
+import { Line, Path, Svg } from "react-native-svg";
 import { useAppTheme } from "@/src/hooks/useAppTheme";
+import { createBarPath } from "@/src/lib/barPath";
 import { SINGLE_LINE_MAX_FONT_SCALE, SPACING } from "@/src/ui/styles/metrics";
 import SecondaryText from "../common/SecondaryText";
 
@@ -9,9 +10,6 @@ const PLOT_HEIGHT = 112;
 /** Half a label's line height, which centres each value label on its grid line. */
 const PLOT_MARGIN = 8;
 const SVG_HEIGHT = PLOT_HEIGHT + 2 * PLOT_MARGIN;
-/** Distinguishes a value of zero from a gap. */
-const MIN_BAR_HEIGHT = 3;
-const BAR_WIDTH_RATIO = 0.7;
 const GRID_RATIOS = [1, 0.5, 0];
 
 interface Props {
@@ -35,34 +33,17 @@ export default function BarChart({
   description,
 }: Props): ReactNode {
   const { colors } = useAppTheme();
-  const slotWidthPct = 100 / values.length;
 
   function renderGridLine(ratio: number): ReactNode {
-    const y = PLOT_MARGIN + (1 - ratio) * PLOT_HEIGHT;
+    const y = (1 - ratio) * PLOT_HEIGHT;
     return (
       <Line
         key={ratio}
-        x1="0"
-        x2="100%"
+        x1={0}
+        x2={values.length}
         y1={y}
         y2={y}
         stroke={colors.outlineVariant}
-      />
-    );
-  }
-
-  function renderBar(value: number | null, index: number): ReactNode {
-    if (value === null) return null;
-    const height = Math.max(MIN_BAR_HEIGHT, (value / maxValue) * PLOT_HEIGHT);
-    return (
-      <Rect
-        key={index}
-        x={`${(index + (1 - BAR_WIDTH_RATIO) / 2) * slotWidthPct}%`}
-        y={PLOT_MARGIN + PLOT_HEIGHT - height}
-        width={`${BAR_WIDTH_RATIO * slotWidthPct}%`}
-        height={height}
-        rx={2}
-        fill={color}
       />
     );
   }
@@ -73,9 +54,14 @@ export default function BarChart({
         {GRID_RATIOS.map((ratio) => renderLabel(formatValue(ratio * maxValue)))}
       </View>
       <View style={styles.plot}>
-        <Svg width="100%" height={SVG_HEIGHT}>
+        <Svg
+          width="100%"
+          height={SVG_HEIGHT}
+          viewBox={`0 ${-PLOT_MARGIN} ${values.length} ${SVG_HEIGHT}`}
+          preserveAspectRatio="none"
+        >
           {GRID_RATIOS.map(renderGridLine)}
-          {values.map(renderBar)}
+          <Path d={createBarPath(values, maxValue, PLOT_HEIGHT)} fill={color} />
         </Svg>
         <View style={styles.categoryAxis}>{axisLabels.map(renderLabel)}</View>
       </View>
