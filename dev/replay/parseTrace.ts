@@ -30,6 +30,7 @@ export function parseTrace(content: Buffer): TraceRow[] {
   try {
     rows = parse<TraceRow, CsvRecord>(content, {
       bom: true,
+      trim: true,
       record_delimiter: ["\r\n", "\n", "\r"],
       skip_empty_lines: true,
       skip_records_with_empty_values: true,

@@ -6,7 +6,7 @@ test.each([
   ["plain", Buffer.from(`${HEADER}\n100,0,0.5,0.87\n`)],
   ["a BOM and CRLF", Buffer.from(`\uFEFF${HEADER}\r\n100,0,0.5,0.87\r\n`)],
   ["UTF-16", Buffer.from(`\uFEFF${HEADER}\r\n100,0,0.5,0.87\r\n`, "utf16le")],
-  ["empty rows", Buffer.from(`\n${HEADER}\n\n100,0,0.5,0.87\n,,,\n`)],
+  ["empty rows", Buffer.from(`\n${HEADER}\n  \n100,0,0.5,0.87\n,,,\n`)],
   [
     "padded, reordered and extra columns",
     Buffer.from('Z_G, note, t_ms, x_g, y_g\n0.87,"a, b", 100, 0, 0.5'),
