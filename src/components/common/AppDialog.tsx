@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 import { COMMON_TEXT } from "@/src/constants/strings/common";
 import { useDismissOnBlur } from "@/src/hooks/useDismissOnBlur";
-import { SPACING } from "@/src/ui/styles/metrics";
+import { SINGLE_LINE_MAX_FONT_SCALE, SPACING } from "@/src/ui/styles/metrics";
 import ActionButton from "./ActionButton";
 import SecondaryText from "./SecondaryText";
 
@@ -27,7 +27,12 @@ export default function AppDialog({
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
         <ScrollView>
-          <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+          <Dialog.Title
+            style={styles.title}
+            maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
+          >
+            {title}
+          </Dialog.Title>
           {body && (
             <Dialog.Content>
               <SecondaryText>{body}</SecondaryText>

@@ -4,6 +4,7 @@ import { Icon, Text } from "react-native-paper";
 import { useAppTheme } from "@/src/hooks/useAppTheme";
 import { useStatusText } from "@/src/hooks/useStatusText";
 import { useSelectorWhileVisible } from "@/src/hooks/useStore";
+import { SINGLE_LINE_MAX_FONT_SCALE } from "@/src/ui/styles/metrics";
 
 export default function StatusChip(): ReactNode {
   const { colors } = useAppTheme();
@@ -48,7 +49,11 @@ export default function StatusChip(): ReactNode {
       style={[styles.chip, { backgroundColor }]}
     >
       <Icon source={icon} size={18} color={color} />
-      <Text variant="titleSmall" style={[styles.label, { color }]}>
+      <Text
+        variant="titleSmall"
+        maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
+        style={[styles.label, { color }]}
+      >
         {statusText}
       </Text>
     </View>
