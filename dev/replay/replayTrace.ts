@@ -59,10 +59,8 @@ async function applyRow(
   row: TraceRow,
 ): Promise<void> {
   device.setCovered(row.proximityNear);
-  if (row.screenOn !== device.getState().screenOn) {
-    device.setScreenOn(row.screenOn);
-    // Lets the controller enable the sensors before this row's sample.
-    await clock.flushPromises();
-  }
+  device.setScreenOn(row.screenOn);
+  // Lets the controller handle a state change, and enable the sensors, before this row's sample.
+  await clock.flushPromises();
   device.pushSample(row);
 }

@@ -51,6 +51,11 @@ export function extendPause(
   };
 }
 
+/** Apply it once a pause has expired, so that setting the clock back cannot restore that pause. */
+export function clearRequestedPause(state: PauseState): PauseState {
+  return { ...state, untilEpochMs: -Infinity, untilLocalMs: -Infinity };
+}
+
 /** Ends the requested pause and skips the rest of the current scheduled period. */
 export function endPause(
   schedule: PauseSchedule,

@@ -60,18 +60,26 @@ export class MonitorController {
     );
   }
 
-  startMonitoring(): Promise<void> {
-    return this.runCommand(async () => {
+  async startMonitoring(): Promise<void> {
+    // Outside the command queue, because a prompt whose Activity is destroyed never resolves.
+    const permissionError = await this.requestPermission();
+    await this.runCommand(async () => {
       if (this.loop.isStarted) return;
-      this.store.dispatch(setStartError(await this.openSession()));
+      this.store.dispatch(updateSettings({ notifPermissionAsked: true }));
+      this.store.dispatch(
+        setStartError(permissionError ?? (await this.openSession())),
+      );
     });
   }
 
-  /** With no session running, this clears what a system stop left: the banner and the watchdog. */
   stopMonitoring(): Promise<void> {
+    return this.runCommand(() => this.closeSessionByUser());
+  }
+
+  /** Clears the "stopped by the system" banner and the watchdog. */
+  acknowledgeSystemStop(): Promise<void> {
     return this.runCommand(async () => {
-      await this.closeSession({ stoppedBySystem: false });
-      await this.notifications.cancelAll();
+      if (!this.loop.isStarted) await this.closeSessionByUser();
     });
   }
 
@@ -104,18 +112,20 @@ export class MonitorController {
     return this.recorder.deleteAllRecords();
   }
 
-  /** Resolves null when the session is running. */
-  private async openSession(): Promise<StartError | null> {
-    const { device, notifier, errorReporter } = this.services;
+  /** Resolves null when the permission is granted. */
+  private async requestPermission(): Promise<StartError | null> {
     try {
-      const permission = await notifier.requestPermission();
-      this.store.dispatch(updateSettings({ notifPermissionAsked: true }));
-      if (permission === "denied") return "permissionDenied";
+      const permission = await this.services.notifier.requestPermission();
+      return permission === "denied" ? "permissionDenied" : null;
     } catch (error) {
-      errorReporter.report(error);
+      this.services.errorReporter.report(error);
       return "startFailed";
     }
+  }
 
+  /** Resolves null when the session is running. */
+  private async openSession(): Promise<StartError | null> {
+    const { device } = this.services;
     const isRunning =
       (await this.notifications.startService(device.getState())) &&
       (await this.loop.startLoop());
@@ -140,6 +150,11 @@ export class MonitorController {
     await this.notifications.stopService();
   }
 
+  private async closeSessionByUser(): Promise<void> {
+    await this.closeSession({ stoppedBySystem: false });
+    await this.notifications.cancelAll();
+  }
+
   /** Renews the watchdog while the service runs. Otherwise ends the session and tells the user. */
   private verifySession(): Promise<void> {
     return this.runCommand(async () => {
@@ -151,7 +166,7 @@ export class MonitorController {
       }
       await this.closeSession({ stoppedBySystem: true });
       if (!appVisibility.isVisible()) {
-        await this.notifications.expediteWatchdog(device.getState());
+        await this.notifications.showWatchdog();
       }
     });
   }
@@ -189,8 +204,11 @@ export class MonitorController {
         return this.verifySession();
       case "persistentDismissed":
         return this.notifications.invalidatePersistentNotification();
-      case "bodyPressed":
       case "blockStateChanged":
+        // Blocking removes the persistent notification, and unblocking does not restore it.
+        this.notifications.invalidatePersistentNotification();
+        return this.events.emit(event);
+      case "bodyPressed":
         return this.events.emit(event);
     }
   }

@@ -7,6 +7,7 @@ import {
   resetSampling,
 } from "@/src/lib/detection";
 import {
+  clearRequestedPause,
   endPause,
   extendPause,
   getPauseEndEpochMs,
@@ -20,10 +21,11 @@ import { updateSettings } from "@/src/store/slices/settingsSlice";
 import type { AppStore } from "@/src/store/store";
 import type {
   DeviceSensors,
+  DeviceState,
   DeviceUpdate,
   Subscription,
 } from "@/src/types/device";
-import type { PauseDuration } from "@/src/types/model";
+import type { PauseDuration, SleepReason } from "@/src/types/model";
 import type { NotificationQueue } from "./notificationQueue";
 import type { Recorder } from "./recorder";
 import type { UpdateScheduler } from "./updateScheduler";
@@ -103,6 +105,7 @@ export class MonitorLoop {
     const { settings } = this.store.getState();
     const pauseEndEpochMs = getPauseEndEpochMs(this.pause, settings, update);
     const isPaused = pauseEndEpochMs !== null;
+    if (!isPaused) this.pause = clearRequestedPause(this.pause);
 
     const result = processUpdate(
       this.detection,
@@ -112,7 +115,12 @@ export class MonitorLoop {
     );
     this.detection = result.state;
     this.recorder.recordTime(result.monitoredSpans, update);
-    if (result.warningSpan && this.isStarted) {
+    // A batch can arrive just after a sleep condition begins, so the current state decides.
+    if (
+      result.warningSpan &&
+      this.isStarted &&
+      this.findSleepReason(this.device.getState()) === null
+    ) {
       void this.fireWarning(result.warningSpan.angleDeg, update);
     }
 
@@ -135,6 +143,11 @@ export class MonitorLoop {
   /** Applies a command at once instead of at the next device update. */
   private refreshState(): void {
     this.handleUpdate({ ...this.device.getState(), samples: [] });
+  }
+
+  private findSleepReason(device: DeviceState): SleepReason | null {
+    const { stationarySleepOn } = this.store.getState().settings;
+    return getSleepReason(device, this.detection.tilt, stationarySleepOn);
   }
 
   private async fireWarning(
@@ -172,15 +185,10 @@ export class MonitorLoop {
     update: DeviceUpdate,
     pauseEndEpochMs: number | null,
   ): void {
-    const { stationarySleepOn } = this.store.getState().settings;
     const snapshot = deriveStatus({
       isStarted: this.phase !== "stopped",
       pauseEndEpochMs,
-      sleepReason: getSleepReason(
-        update,
-        this.detection.tilt,
-        stationarySleepOn,
-      ),
+      sleepReason: this.findSleepReason(update),
       sensorTimedOut: hasSensorTimedOut(
         this.detection.lastSampleMs,
         update.elapsedRealtimeMs,

@@ -17,8 +17,6 @@ import type { ErrorReporter } from "@/src/types/services";
 import { runReportingErrors } from "./runReportingErrors";
 
 const RETRY_DELAY_MS = 10 * SECOND_MS;
-/** Notifee rejects a trigger time that has passed by the time it validates it. */
-const MIN_WATCHDOG_DELAY_MS = 5 * SECOND_MS;
 
 /** Serializes and throttles Notifier calls. Each promise resolves false when its call was rejected. */
 export class NotificationQueue {
@@ -95,10 +93,8 @@ export class NotificationQueue {
     }
   }
 
-  expediteWatchdog(device: DeviceState): Promise<boolean> {
-    return this.enqueueCall(() =>
-      this.notifier.renewWatchdog(device.epochMs + MIN_WATCHDOG_DELAY_MS),
-    );
+  showWatchdog(): Promise<boolean> {
+    return this.enqueueCall(() => this.notifier.showWatchdog());
   }
 
   cancelAll(): Promise<boolean> {

@@ -35,6 +35,8 @@ export interface Notifier {
   cancelWarning(): Promise<void>;
   /** Schedules the "monitoring stopped" notification and removes earlier ones, pending or delivered. */
   renewWatchdog(triggerEpochMs: number): Promise<void>;
+  /** Displays that notification now instead, and removes earlier ones. */
+  showWatchdog(): Promise<void>;
   /** Removes every displayed and scheduled notification. */
   cancelAll(): Promise<void>;
   /** In the background, the headless task lasts until the handler's promise settles. */

@@ -186,6 +186,17 @@ describe("the watchdog", () => {
     expect(nativeState.scheduled.has(previousId)).toBe(false);
   });
 
+  test("can be displayed at once in place of its trigger", async () => {
+    await notifier.renewWatchdog(triggerEpochMs);
+
+    await notifier.showWatchdog();
+
+    expect([...nativeState.displayed.values()].at(-1)?.title).toBe(
+      "Monitoring was stopped by the system",
+    );
+    expect(nativeState.scheduled.size).toBe(0);
+  });
+
   test("removes a delivered watchdog and no other notification", async () => {
     nativeState.displayed.set("watchdog-delivered", {});
 

@@ -157,6 +157,7 @@ export class FakeDevice implements DeviceSensors {
     const update = { ...this.getState(), samples: this.bufferedSamples };
     this.bufferedSamples = [];
     this.updateCount += 1;
-    this.listeners.emitValue(update);
+    // A native event reaches JS after the native code has continued.
+    void Promise.resolve().then(() => this.listeners.emitValue(update));
   }
 }

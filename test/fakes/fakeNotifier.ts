@@ -127,6 +127,13 @@ export class FakeNotifier implements Notifier {
     });
   }
 
+  showWatchdog(): Promise<void> {
+    return this.faults.runCall("showWatchdog", () => {
+      this.watchdogTimer.dueMs = Infinity;
+      this.isWatchdogDisplayed = this.permission === "granted";
+    });
+  }
+
   cancelAll(): Promise<void> {
     return this.faults.runCall("cancelAll", () => {
       // A running service's notification cannot be cancelled.

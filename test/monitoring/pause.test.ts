@@ -110,3 +110,14 @@ describe("the daily pause from 22:00 to 07:00", () => {
     expect(getAppState(phone).monitor.status).toBe("paused");
   });
 });
+
+test("an expired pause does not return when the clock is set back", async () => {
+  const phone = await startInBackground();
+  await phone.notifier.pressAction("pause");
+  await keepScreenOff(phone, 20 * 60);
+
+  phone.clock.shiftWallClock(-3_600_000);
+  await advanceSeconds(phone, 1);
+
+  expect(getAppState(phone).monitor.status).toBe("monitoring");
+});

@@ -19,6 +19,26 @@ test("a double tap on Start starts one service", async () => {
   expect(phone.notifier.serviceStartCount).toBe(1);
 });
 
+test("a permission prompt that never resolves does not block a later Start", async () => {
+  const phone = createPhone();
+  phone.notifier.faults.stallCalls("requestPermission");
+  void phone.launchProcess().controller.startMonitoring();
+  await phone.clock.flushPromises();
+  phone.notifier.faults.discardStalledCalls();
+
+  await startInBackground({}, phone);
+
+  expect(getAppState(phone).monitor.status).toBe("monitoring");
+});
+
+test("acknowledgeSystemStop does not end a new session", async () => {
+  const phone = await startInBackground();
+
+  await phone.launchProcess().controller.acknowledgeSystemStop();
+
+  expect(phone.notifier.isServiceRunning).toBe(true);
+});
+
 test("Stop releases the sensors, the service and the watchdog", async () => {
   const phone = await startInBackground();
 
@@ -46,10 +66,10 @@ test.each(["showPersistent", "showWarning"] as const)(
 );
 
 describe("the persistent notification", () => {
-  test("shows the angle", async () => {
+  test("shows the first angle at the first update", async () => {
     const phone = await startInBackground();
 
-    await holdAngle(phone, 52, 10);
+    await holdAngle(phone, 52, 1);
 
     expect(phone.notifier.persistent?.text).toBe(
       "Monitoring posture – angle 52°",
@@ -89,6 +109,19 @@ describe("the persistent notification", () => {
     );
   });
 
+  test("returns after notifications are blocked and unblocked", async () => {
+    const phone = await startInBackground();
+    await phone.notifier.pressAction("pause");
+    phone.notifier.persistent = null;
+
+    await phone.notifier.emitEvent("blockStateChanged");
+    await advanceSeconds(phone, 1);
+
+    expect(phone.notifier.persistent).toMatchObject({
+      text: "Paused until 12:15",
+    });
+  });
+
   test("shows Sensor unavailable after 5 s without a sample", async () => {
     const phone = await startInBackground();
     phone.device.motion = null;
@@ -118,6 +151,7 @@ describe("before rehydration ends", () => {
     const phone = createPhone();
     phone.storage.faults.stallCalls("getItem");
     void phone.launchProcess().controller.startMonitoring();
+    await phone.clock.flushPromises();
     await phone.notifier.emitEvent("pause");
 
     phone.storage.faults.clearFaults();

@@ -116,3 +116,22 @@ test("a phone with no proximity sensor monitors and warns", async () => {
 
   expect(phone.notifier.warningCalls).toHaveLength(1);
 });
+
+test.each<[string, (phone: FakePhone) => void]>([
+  ["the screen turns off", ({ device }) => device.setScreenOn(false)],
+  ["the phone is covered", ({ device }) => device.setCovered(true)],
+])(
+  "samples buffered just before %s cause no warning",
+  async (_description, startSleep) => {
+    const phone = await startInBackground();
+    await holdAngle(phone, 30, 2);
+    // Leaves a warning due, just after an update. The next update is a second away.
+    await holdAngle(phone, 42, 20.1);
+    await holdAngle(phone, 10, 0.5);
+
+    startSleep(phone);
+    await phone.clock.flushPromises();
+
+    expect(phone.notifier.warningCalls).toEqual([]);
+  },
+);

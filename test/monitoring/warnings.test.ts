@@ -22,7 +22,9 @@ test("a warning, a storage write and a pause expiry need no React tree and no JS
   expect(jest.now()).toBe(jsClockStartMs);
   expect(phone.notifier.warningCalls).toHaveLength(1);
   expect(readStoredRecord(phone).warningCount).toBe(1);
-  expect(phone.notifier.persistent?.text).toBe("Monitoring posture");
+  expect(phone.notifier.persistent?.text).toBe(
+    "Monitoring posture – angle 70°",
+  );
 });
 
 test.each([

@@ -69,15 +69,26 @@ test("a rejected renewal is retried", async () => {
   expect(phone.notifier.isWatchdogScheduled).toBe(true);
 });
 
-test("a service that ends in a surviving process is reported within 10 s", async () => {
+test("a service that ends in a surviving process is reported within 5 s", async () => {
   const phone = await startInBackground();
   phone.notifier.terminateService();
 
-  await advanceSeconds(phone, 10);
+  await advanceSeconds(phone, 5);
 
   expect(phone.notifier.isWatchdogDisplayed).toBe(true);
   expect(getAppState(phone).monitor).toMatchObject({
     status: "stopped",
     stoppedBySystem: true,
   });
+});
+
+test("a watchdog that finds the service ended stays displayed", async () => {
+  const phone = await startInBackground();
+  phone.device.setScreenOn(false);
+  phone.notifier.terminateService();
+
+  await advanceSeconds(phone, HOUR_SEC);
+
+  expect(phone.notifier.isWatchdogDisplayed).toBe(true);
+  expect(phone.notifier.isWatchdogScheduled).toBe(false);
 });

@@ -34,6 +34,23 @@ describe("retention", () => {
     );
   });
 
+  test.each([
+    [6, 90],
+    [7, 0],
+  ])(
+    "%i days after a 400-day jump, another start-up leaves %i records",
+    async (dayCount, expectedCount) => {
+      const phone = createPhoneWithHistory();
+      phone.clock.shiftWallClock(400 * DAY_MS);
+      await restartProcess(phone);
+
+      phone.clock.shiftWallClock(dayCount * DAY_MS);
+      await restartProcess(phone);
+
+      expect(readStoredRecords(phone)).toHaveLength(expectedCount);
+    },
+  );
+
   test.each([5, -5])(
     "keeps the history when the clock is wrong by %i years at one start-up",
     async (yearCount) => {

@@ -85,15 +85,12 @@ describe("a rejected read", () => {
     expect(store.getState().settings.thresholdDeg).toBe(35);
   });
 
-  test("is merged with the new totals exactly once after two concurrent retries", async () => {
+  test("is merged with the new totals exactly once by two concurrent flushes", async () => {
     storage.unreadableKeys.add(RECORDS_KEY);
     const { store, persistence } = await openAndRecordMinute();
     storage.unreadableKeys.clear();
 
-    await Promise.all([
-      persistence.retryFailedOperations(),
-      persistence.retryFailedOperations(),
-    ]);
+    await Promise.all([persistence.flushWrites(), persistence.flushWrites()]);
 
     expect(store.getState().storage.faults).toEqual([]);
     expect(await readMonitoredSec()).toBe(STORED_MONITORED_SEC + 60);
@@ -105,7 +102,7 @@ describe("a rejected read", () => {
     store.dispatch(updateSettings({ intervalSec: 5 }));
     storage.unreadableKeys.clear();
 
-    await persistence.retryFailedOperations();
+    await persistence.flushWrites();
 
     expect(store.getState().settings).toMatchObject({
       thresholdDeg: 35,
@@ -181,14 +178,14 @@ describe("invalid content", () => {
   });
 
   test("stays in its row when the backup fails", async () => {
-    storage.setRow(RECORDS_KEY, "corrupt");
-    storage.faults.rejectCalls("setItem");
-    const { store, persistence } = await openStore(storage);
-    storage.faults.clearFaults();
-    store.dispatch(addToDayRecord(increment));
-    await persistence.flushWrites();
+    const text = "corrupt".repeat(1000);
+    storage.setRow(RECORDS_KEY, text);
+    // Leaves space to overwrite the row, but not to copy it.
+    storage.maxDatabaseBytes = 2 * text.length;
 
-    expect(storage.rows.get(RECORDS_KEY)).toBe("corrupt");
+    await openAndRecordMinute();
+
+    expect(storage.rows.get(RECORDS_KEY)).toBe(text);
   });
 });
 
@@ -201,7 +198,7 @@ test.each([RECORDS_KEY, SETTINGS_KEY, EVENT_KEY])(
     store.dispatch(updateSettings({ intervalSec: 5 }));
     persistence.warningLog.addEvent(event, 18);
 
-    await persistence.retryFailedOperations();
+    await persistence.flushWrites();
 
     expect(storage.rows.get(key)).toBe(text);
     expect(store.getState().storage.faults).toEqual(["newerFormat"]);
@@ -239,9 +236,11 @@ describe("a write to a full database", () => {
     storage.maxDatabaseBytes = Infinity;
     await persistence.flushWrites();
 
-    const reopened = await openStore(storage);
+    const reopenedStore = await openStore(storage);
     expect(
-      (await reopened.persistence.warningLog.countWarningsByHour(DATE))[18],
+      (
+        await reopenedStore.persistence.warningLog.countWarningsByHour(DATE)
+      )[18],
     ).toBe(3);
   });
 });

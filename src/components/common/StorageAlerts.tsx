@@ -10,7 +10,7 @@ export default function StorageAlerts(): ReactNode {
   const { faults, contentRepaired } = useAppSelector((state) => state.storage);
   const retryAction = {
     label: COMMON_TEXT.tryAgain,
-    onPress: () => void persistence.retryFailedOperations(),
+    onPress: () => void persistence.flushWrites(),
   };
 
   return (

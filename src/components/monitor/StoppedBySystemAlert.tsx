@@ -37,7 +37,7 @@ export default function StoppedBySystemAlert(): ReactNode {
         { label: startAgain, onPress: () => void controller.startMonitoring() },
         {
           label: COMMON_TEXT.dismiss,
-          onPress: () => void controller.stopMonitoring(),
+          onPress: () => void controller.acknowledgeSystemStop(),
         },
       ]}
     />

@@ -6,7 +6,7 @@ import type { WallClock } from "@/src/types/device";
 import {
   clearRecords,
   deleteRecordsBefore,
-  setLastStartupAt,
+  recordStartup,
   type RecordsState,
 } from "../slices/recordsSlice";
 import { finishRehydration } from "../slices/storageSlice";
@@ -44,10 +44,13 @@ export class Persistence {
   }
 
   /**
-   * Writes all pending changes and retries failed writes. Never rejects: faults go to the storage slice.
+   * Retries failed reads and writes, and writes all pending changes. Never rejects: faults go to the storage slice.
    * redux-persist's own writes wait for a JS timer, which may not run in the background.
    */
   async flushWrites(): Promise<void> {
+    if (this.storage.listKeysWithFailedRead().length > 0) {
+      await this.retryFailedReads();
+    }
     await Promise.all([
       this.storage.retryFailedWrites(),
       this.persistor.flush(),
@@ -55,7 +58,28 @@ export class Persistence {
     ]);
   }
 
-  retryFailedOperations(): Promise<void> {
+  async applyRetention(clock: WallClock): Promise<void> {
+    this.store.dispatch(recordStartup(clock.epochMs));
+    const oldestDate = getOldestRetainedDate(
+      clock,
+      this.store.getState().records.clockJumpAt,
+    );
+    if (oldestDate === null) return;
+    this.store.dispatch(deleteRecordsBefore(oldestDate));
+    await this.storage.removeRows((key) => isEventKeyBefore(key, oldestDate));
+  }
+
+  /** Removes the DayRecords, the events and their backups. Rejects when the rows could not be removed. */
+  async deleteAllRecords(): Promise<void> {
+    await this.mutex.runExclusive(async () => {
+      this.warningLog.discardPendingEvents();
+      this.store.dispatch(clearRecords());
+      await this.storage.removeRows(isRecordKey);
+    });
+    await this.flushWrites();
+  }
+
+  private retryFailedReads(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       for (const key of this.storage.listKeysWithFailedRead()) {
         const slice = Object.values(persistedSlices).find(
@@ -73,28 +97,6 @@ export class Persistence {
           });
         }
       }
-      await this.flushWrites();
-    });
-  }
-
-  async applyRetention(clock: WallClock): Promise<void> {
-    const oldestDate = getOldestRetainedDate(
-      clock,
-      this.store.getState().records.lastStartupAt,
-    );
-    this.store.dispatch(setLastStartupAt(clock.epochMs));
-    if (oldestDate === null) return;
-    this.store.dispatch(deleteRecordsBefore(oldestDate));
-    await this.storage.removeRows((key) => isEventKeyBefore(key, oldestDate));
-  }
-
-  /** Removes the DayRecords, the events and their backups. Rejects when the rows could not be removed. */
-  deleteAllRecords(): Promise<void> {
-    return this.mutex.runExclusive(async () => {
-      this.warningLog.discardPendingEvents();
-      this.store.dispatch(clearRecords());
-      await this.storage.removeRows(isRecordKey);
-      await this.flushWrites();
     });
   }
 }

@@ -81,6 +81,7 @@ export const recordsSchemas: Required<FieldSchemas<RecordsState>> = {
     ),
   ),
   lastStartupAt: v.nullable(v.number()),
+  clockJumpAt: v.nullable(v.number()),
 };
 
 /** `events` drops each invalid event and keeps the rest. */

@@ -1,13 +1,20 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { isPossibleClockJump } from "@/src/lib/retention";
 import { createEmptyRecord } from "@/src/lib/statistics";
 import type { DayRecord, DayRecordsByDate, LocalDate } from "@/src/types/model";
 
 export interface RecordsState {
   days: DayRecordsByDate;
   lastStartupAt: number | null;
+  /** The last start-up at which the wall clock may have been wrong. */
+  clockJumpAt: number | null;
 }
 
-const initialState: RecordsState = { days: {}, lastStartupAt: null };
+const initialState: RecordsState = {
+  days: {},
+  lastStartupAt: null,
+  clockJumpAt: null,
+};
 
 const recordsSlice = createSlice({
   name: "records",
@@ -24,7 +31,10 @@ const recordsSlice = createSlice({
     clearRecords(state) {
       state.days = {};
     },
-    setLastStartupAt(state, action: PayloadAction<number>) {
+    recordStartup(state, action: PayloadAction<number>) {
+      if (isPossibleClockJump(state.lastStartupAt, action.payload)) {
+        state.clockJumpAt = action.payload;
+      }
       state.lastStartupAt = action.payload;
     },
   },
@@ -55,6 +65,6 @@ export const {
   addToDayRecord,
   deleteRecordsBefore,
   clearRecords,
-  setLastStartupAt,
+  recordStartup,
 } = recordsSlice.actions;
 export default recordsSlice.reducer;

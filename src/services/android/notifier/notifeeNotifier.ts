@@ -3,6 +3,7 @@ import notifee, {
   EventType,
   TriggerType,
   type Event,
+  type Notification,
   type NotificationSettings,
 } from "@notifee/react-native";
 import type {
@@ -73,25 +74,19 @@ export class NotifeeNotifier implements Notifier {
     return notifee.cancelDisplayedNotification(WARNING_ID);
   }
 
-  async renewWatchdog(triggerEpochMs: number): Promise<void> {
-    // The native lists cover earlier processes, but a watchdog that is being delivered can be in neither.
-    const scheduledIds = await notifee.getTriggerNotificationIds();
-    const displayedIds = (await notifee.getDisplayedNotifications()).map(
-      ({ id }) => id,
-    );
-    const previousIds = [
-      ...new Set([...scheduledIds, ...displayedIds, this.lastWatchdogId]),
-    ].filter(isWatchdogId);
-
-    this.lastWatchdogId = await notifee.createTriggerNotification(
-      createWatchdogNotification(),
-      {
+  renewWatchdog(triggerEpochMs: number): Promise<void> {
+    return this.replaceWatchdog((notification) =>
+      notifee.createTriggerNotification(notification, {
         type: TriggerType.TIMESTAMP,
         timestamp: triggerEpochMs,
-      },
+      }),
     );
-    if (previousIds.length > 0)
-      await notifee.cancelAllNotifications(previousIds);
+  }
+
+  showWatchdog(): Promise<void> {
+    return this.replaceWatchdog((notification) =>
+      notifee.displayNotification(notification),
+    );
   }
 
   cancelAll(): Promise<void> {
@@ -105,6 +100,26 @@ export class NotifeeNotifier implements Notifier {
     }
     notifee.onForegroundEvent((event) => void handleEvent(event));
     notifee.onBackgroundEvent(handleEvent);
+  }
+
+  /** `postNotification` resolves with the new notification's id. */
+  private async replaceWatchdog(
+    postNotification: (notification: Notification) => Promise<string>,
+  ): Promise<void> {
+    // The native lists cover earlier processes, but a watchdog that is being delivered can be in neither.
+    const scheduledIds = await notifee.getTriggerNotificationIds();
+    const displayedNotifications = await notifee.getDisplayedNotifications();
+    const knownIds = new Set([
+      ...scheduledIds,
+      ...displayedNotifications.map(({ id }) => id),
+      this.lastWatchdogId,
+    ]);
+    const previousIds = [...knownIds].filter(isWatchdogId);
+
+    this.lastWatchdogId = await postNotification(createWatchdogNotification());
+    if (previousIds.length > 0) {
+      await notifee.cancelAllNotifications(previousIds);
+    }
   }
 }
 
