@@ -1,7 +1,7 @@
 import { uniformInt } from "pure-rand/distribution/uniformInt";
 import { mersenne } from "pure-rand/generator/mersenne";
 
-/** Draws an integer from `min` to `max`, both included. */
+/** Generates an integer from `min` to `max`, both included. */
 export type IntegerGenerator = (min: number, max: number) => number;
 
 export function createIntegerGenerator(seed: number): IntegerGenerator {

@@ -12,7 +12,7 @@ export function seedHistory(
   { clock, storage }: FakePhone,
   { dayCount, warningsPerDay }: { dayCount: number; warningsPerDay: number },
 ): void {
-  const drawInteger = createIntegerGenerator(1);
+  const generateInteger = createIntegerGenerator(1);
   const days: DayRecordsByDate = {};
 
   for (const [dayIndex, date] of listDates(
@@ -21,8 +21,8 @@ export function seedHistory(
   ).entries()) {
     const midnightEpochMs =
       Date.parse(date) - clock.utcOffsetMinutes * MINUTE_MS;
-    const monitoredSec = drawInteger(3600, 18_000);
-    const belowPct = drawInteger(35, 55) - (28 * (dayIndex + 1)) / dayCount;
+    const monitoredSec = generateInteger(3600, 18_000);
+    const belowPct = generateInteger(35, 55) - (28 * (dayIndex + 1)) / dayCount;
     days[date] = {
       date,
       monitoredSec,
@@ -33,12 +33,12 @@ export function seedHistory(
 
     const eventsByKey: Record<string, WarningEvent[]> = {};
     for (let eventIndex = 0; eventIndex < warningsPerDay; eventIndex++) {
-      const hour = drawInteger(7, 22);
+      const hour = generateInteger(7, 22);
       (eventsByKey[getEventKey(date, hour)] ??= []).push({
         id: createUuid(),
         date,
-        at: midnightEpochMs + hour * HOUR_MS + drawInteger(0, HOUR_MS - 1),
-        angleDeg: drawInteger(15, 39),
+        at: midnightEpochMs + hour * HOUR_MS + generateInteger(0, HOUR_MS - 1),
+        angleDeg: generateInteger(15, 39),
         channel: "notification",
       });
     }

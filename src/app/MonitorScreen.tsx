@@ -20,7 +20,7 @@ export default function MonitorScreen(): ReactNode {
 
   return (
     <>
-      <ScreenScrollView style={styles.subject}>
+      <ScreenScrollView style={styles.gaugeArea}>
         <StorageAlerts />
         {isStarted && <BlockedWarningsAlert />}
         {stoppedBySystem ? <StoppedBySystemAlert /> : <BackoffOffer />}
@@ -35,7 +35,7 @@ export default function MonitorScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  subject: { flex: 1 },
+  gaugeArea: { flex: 1 },
   // The controls stay in view under any alert, and scroll on their own when large text makes them tall.
   controls: { flexGrow: 0, maxHeight: "65%" },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import ScreenScrollView from "@/src/components/common/ScreenScrollView";
 import StorageAlerts from "@/src/components/common/StorageAlerts";
 import AppSection from "@/src/components/settings/AppSection";
-import QuietSection from "@/src/components/settings/QuietSection";
+import ScheduleSection from "@/src/components/settings/ScheduleSection";
 import ReliabilitySection from "@/src/components/settings/ReliabilitySection";
 import WarningRuleSection from "@/src/components/settings/WarningRuleSection";
 import WarningStyleSection from "@/src/components/settings/WarningStyleSection";
@@ -13,7 +13,7 @@ export default function SettingsScreen(): ReactNode {
       <StorageAlerts />
       <WarningRuleSection />
       <WarningStyleSection />
-      <QuietSection />
+      <ScheduleSection />
       <ReliabilitySection />
       <AppSection />
     </ScreenScrollView>

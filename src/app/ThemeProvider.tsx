@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { useMemo, type PropsWithChildren, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
@@ -14,6 +15,7 @@ export default function ThemeProvider({
   const reduceMotion = useReducedMotion();
   const isDark =
     (themeSetting === "auto" ? systemScheme : themeSetting) === "dark";
+  const systemIconStyle = isDark ? "light" : "dark";
   const theme = useMemo(
     () => createAppTheme(isDark, reduceMotion),
     [isDark, reduceMotion],
@@ -21,7 +23,8 @@ export default function ThemeProvider({
 
   return (
     <PaperProvider theme={theme}>
-      <StatusBar style={isDark ? "light" : "dark"} />
+      <StatusBar style={systemIconStyle} />
+      <NavigationBar style={systemIconStyle} />
       {children}
     </PaperProvider>
   );

@@ -102,11 +102,11 @@ test("release builds remove INTERNET", () => {
 test("PRIVACY.md explains each requested permission", () => {
   const privacyPolicy = readFileSync("PRIVACY.md", "utf8");
 
-  const unexplained = listPermissions("main", { isRemoved: false }).filter(
-    (name) => !privacyPolicy.includes(`\`${name}\``),
-  );
+  const undocumentedPermissions = listPermissions("main", {
+    isRemoved: false,
+  }).filter((name) => !privacyPolicy.includes(`\`${name}\``));
 
-  expect(unexplained).toEqual([]);
+  expect(undocumentedPermissions).toEqual([]);
 });
 
 test("the records are excluded from backup and device transfer", () => {

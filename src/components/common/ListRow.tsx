@@ -24,25 +24,32 @@ export default function ListRow({
   ...props
 }: Props): ReactNode {
   const { colors, fonts } = useAppTheme();
+  const isPressable = props.onPress !== undefined;
   return (
-    <List.Item
-      role={props.onPress ? "button" : undefined}
-      style={styles.row}
-      titleStyle={fonts.titleMedium}
-      titleNumberOfLines={0}
-      descriptionNumberOfLines={0}
-      left={() =>
-        icon && (
-          <List.Icon
-            icon={icon}
-            color={iconColor ?? colors.primary}
-            style={styles.icon}
-          />
-        )
-      }
-      right={() => trailing && <View style={styles.trailing}>{trailing}</View>}
-      {...props}
-    />
+    // TalkBack announces a List.Item without onPress as disabled, so the wrapper takes its place.
+    <View accessible={!isPressable}>
+      <List.Item
+        accessible={isPressable}
+        role={isPressable ? "button" : undefined}
+        style={styles.row}
+        titleStyle={fonts.titleMedium}
+        titleNumberOfLines={0}
+        descriptionNumberOfLines={0}
+        left={() =>
+          icon && (
+            <List.Icon
+              icon={icon}
+              color={iconColor ?? colors.primary}
+              style={styles.icon}
+            />
+          )
+        }
+        right={() =>
+          trailing && <View style={styles.trailing}>{trailing}</View>
+        }
+        {...props}
+      />
+    </View>
   );
 }
 

@@ -2,7 +2,9 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SegmentedButtons } from "react-native-paper";
 import { useAppTheme } from "@/src/hooks/useAppTheme";
-import { SINGLE_LINE_MAX_FONT_SCALE } from "@/src/ui/styles/metrics";
+
+/** The largest scale at which three "30 days" labels fit a 320 dp screen. */
+const MAX_FONT_SCALE = 1.3;
 
 interface Props<Value> {
   options: { value: Value; label: string }[];
@@ -40,7 +42,7 @@ export default function SegmentedChoice<Value extends string | number>({
         label: option.label,
         style: styles.segment,
         labelStyle: styles.label,
-        labelMaxFontSizeMultiplier: SINGLE_LINE_MAX_FONT_SCALE,
+        labelMaxFontSizeMultiplier: MAX_FONT_SCALE,
       }))}
     />
   );

@@ -46,19 +46,19 @@ export default function Sheet({
           topInset={insets.top + SPACING.large}
           enablePanDownToClose={closesOnGesture}
           onClose={onDismiss}
-          backgroundStyle={[
-            styles.background,
-            { backgroundColor: colors.elevation.level1 },
-          ]}
-          handleIndicatorStyle={{
-            backgroundColor: closesOnGesture ? colors.outline : "transparent",
-          }}
+          // The default background and handle are TalkBack stops that do nothing.
+          backgroundComponent={null}
+          handleComponent={closesOnGesture ? SheetHandle : null}
+          style={[styles.sheet, { backgroundColor: colors.elevation.level1 }]}
         >
           <BottomSheetScrollView>
             <View
               style={[
                 styles.content,
-                { paddingBottom: insets.bottom + SPACING.large },
+                {
+                  paddingTop: closesOnGesture ? 0 : SPACING.medium,
+                  paddingBottom: insets.bottom + SPACING.large,
+                },
               ]}
             >
               {children}
@@ -70,8 +70,20 @@ export default function Sheet({
   );
 }
 
+function SheetHandle(): ReactNode {
+  const { colors } = useAppTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.outline }]} />;
+}
+
 const styles = StyleSheet.create({
   window: { flex: 1 },
-  background: { borderRadius: 28 },
+  sheet: { borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  handle: {
+    alignSelf: "center",
+    width: 32,
+    height: 4,
+    borderRadius: 2,
+    margin: 10,
+  },
   content: { gap: SPACING.medium, paddingHorizontal: SPACING.large },
 });

@@ -5,7 +5,7 @@ import { useAppTheme } from "@/src/hooks/useAppTheme";
 import type { Band } from "@/src/types/model";
 import { FONT_FAMILIES } from "@/src/ui/styles/fonts";
 import CanvasLayer from "./CanvasLayer";
-import { createArcPath, DIAL_RADIUS, getDialPoint } from "./geometry";
+import { CANVAS, createArcPath, DIAL_RADIUS, getDialPoint } from "./geometry";
 
 const ARC_WIDTH = 20;
 const ARC_RADIUS = DIAL_RADIUS - 18;
@@ -38,7 +38,10 @@ export default function Dial({
   ];
 
   return (
-    <CanvasLayer>
+    <CanvasLayer
+      origin={{ x: 0, y: 0 }}
+      bounds={{ left: 0, top: 0, ...CANVAS }}
+    >
       <Path
         d={createArcPath(0, UPRIGHT_DEG, DIAL_RADIUS)}
         fill={colors.elevation.level2}

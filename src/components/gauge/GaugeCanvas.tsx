@@ -51,6 +51,8 @@ function GaugeCanvas({
           {
             width: CANVAS.width * canvasScale,
             height: CANVAS.height * canvasScale,
+            // A right-to-left locale would otherwise mirror the layers' positions.
+            direction: "ltr",
           },
         ]}
       >

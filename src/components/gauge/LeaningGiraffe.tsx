@@ -7,9 +7,11 @@ import {
 import { SLIGHTLY_LOW_BAND_DEG, UPRIGHT_DEG } from "@/src/constants/rules";
 import type { Band } from "@/src/types/model";
 import {
+  HEAD_BOUNDS,
   HEAD_BY_BAND,
   HEAD_DROOP_DEG,
   NECK_JOINT_DROOP_DEG,
+  NECK_SEGMENT_BOUNDS,
   NECK_SEGMENT_LENGTH,
   NECK_SEGMENTS,
 } from "@/src/ui/art/giraffe";
@@ -53,7 +55,10 @@ export default function LeaningGiraffe({
         progress={droop}
         maxRotationDeg={segment ? NECK_JOINT_DROOP_DEG : HEAD_DROOP_DEG}
       >
-        <CanvasLayer origin={pivot}>
+        <CanvasLayer
+          origin={pivot}
+          bounds={segment ? NECK_SEGMENT_BOUNDS : HEAD_BOUNDS}
+        >
           <ShapePaths shapes={segment ?? HEAD_BY_BAND[band]} />
         </CanvasLayer>
         {segment && renderJoint(index + 1)}

@@ -11,7 +11,7 @@ import { useRuntime } from "@/src/hooks/useRuntime";
 import { useAppSelector } from "@/src/hooks/useStore";
 import { getBand } from "@/src/lib/angle";
 import type { Band } from "@/src/types/model";
-import { SINGLE_LINE_MAX_FONT_SCALE } from "@/src/ui/styles/metrics";
+import { SINGLE_LINE_MAX_FONT_SCALE, SPACING } from "@/src/ui/styles/metrics";
 import GaugeCanvas from "./GaugeCanvas";
 
 /** The live angle comes straight from the controller, so only this subtree renders while it changes. */
@@ -54,18 +54,21 @@ export default function LiveGauge(): ReactNode {
         thresholdDeg={thresholdDeg}
         isDisabled={!hasAccelerometer}
       />
-      <Text
-        variant="displayLarge"
-        maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
-        style={styles.text}
-      >
-        {readout}
-      </Text>
+      {hasAccelerometer && (
+        <Text
+          variant="displayLarge"
+          maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
+          style={styles.text}
+        >
+          {readout}
+        </Text>
+      )}
       <Text
         variant="titleLarge"
         accessibilityLiveRegion="polite"
         style={[
           styles.text,
+          !hasAccelerometer && styles.noSensorText,
           { color: band ? colors.band[band] : colors.onSurfaceVariant },
         ]}
       >
@@ -77,5 +80,6 @@ export default function LiveGauge(): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
+  noSensorText: { marginVertical: SPACING.medium },
   text: { textAlign: "center" },
 });

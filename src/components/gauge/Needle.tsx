@@ -7,6 +7,8 @@ import CanvasLayer from "./CanvasLayer";
 import { DIAL_CENTER } from "./geometry";
 import RotatingLayer from "./RotatingLayer";
 
+const NEEDLE_BOUNDS = { left: -114, top: -14, width: 128, height: 28 };
+
 interface Props {
   angleDeg: SharedValue<number>;
   canvasScale: number;
@@ -23,7 +25,7 @@ export default function Needle({ angleDeg, canvasScale }: Props): ReactNode {
       progress={progress}
       maxRotationDeg={180}
     >
-      <CanvasLayer origin={DIAL_CENTER}>
+      <CanvasLayer origin={DIAL_CENTER} bounds={NEEDLE_BOUNDS}>
         <Path
           d="M0 -5L-112 0L0 5Z"
           fill={colors.onSurface}

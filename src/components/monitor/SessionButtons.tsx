@@ -16,6 +16,7 @@ export default function SessionButtons(): ReactNode {
   async function startMonitoring(): Promise<void> {
     if (isStarting) return;
     setIsStarting(true);
+    setIsPauseDialogVisible(false);
     await controller.startMonitoring();
     setIsStarting(false);
   }

@@ -7,7 +7,7 @@ import type { DayRecord } from "@/src/types/model";
 import ActionButton from "../common/ActionButton";
 import SecondaryText from "../common/SecondaryText";
 import Sheet from "../common/Sheet";
-import DayFigures from "./DayFigures";
+import DayStatistics from "./DayStatistics";
 import HourlyWarningsChart from "./HourlyWarningsChart";
 
 export default function DaySheet({
@@ -22,7 +22,7 @@ export default function DaySheet({
       <Text role="heading" variant="titleLarge">
         {formatLongDate(record.date)}
       </Text>
-      <DayFigures record={record} />
+      <DayStatistics record={record} />
       <Text role="heading" variant="titleMedium">
         {TODAY_TEXT.warningsByHour}
       </Text>

@@ -5,7 +5,7 @@ import { formatShareText } from "@/src/lib/recordText";
 import type { DayRecord } from "@/src/types/model";
 import ActionButton from "../common/ActionButton";
 import Panel from "../common/Panel";
-import DayFigures from "./DayFigures";
+import DayStatistics from "./DayStatistics";
 
 export default function TodaySummary({
   record,
@@ -16,7 +16,7 @@ export default function TodaySummary({
 
   return (
     <Panel>
-      <DayFigures record={record} />
+      <DayStatistics record={record} />
       <ActionButton
         mode="contained"
         icon="share-variant"

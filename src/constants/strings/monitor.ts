@@ -50,6 +50,7 @@ export const STOPPED_BY_SYSTEM_TEXT = {
 
 export const BLOCKED_WARNINGS_TEXT = {
   title: "Warnings can't reach you",
+  overlayTitle: "Warnings can't sound or vibrate",
   notificationsBlocked: "Notifications are turned off for Giraffe Up.",
   channelBlocked:
     "Warnings are turned off in your phone's notification settings.",

@@ -12,6 +12,13 @@ export interface Shape {
   transform?: string;
 }
 
+export interface Bounds {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
 export const GIRAFFE_COLORS = {
   coat: "#F7B13C",
   shade: "#E0922A",
@@ -28,6 +35,19 @@ export const NECK_SEGMENT_LENGTH = 24;
 /** Rotation of each neck joint, and of the head, when the giraffe droops fully. */
 export const NECK_JOINT_DROOP_DEG = -15;
 export const HEAD_DROOP_DEG = 40;
+
+export const NECK_SEGMENT_BOUNDS: Bounds = {
+  left: -20,
+  top: -44,
+  width: 46,
+  height: 46,
+};
+export const HEAD_BOUNDS: Bounds = {
+  left: -58,
+  top: -76,
+  width: 106,
+  height: 96,
+};
 
 const { coat, shade, patch, hair, muzzle, blush, ink, highlight } =
   GIRAFFE_COLORS;

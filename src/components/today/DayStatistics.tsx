@@ -13,7 +13,7 @@ import type { DayRecord } from "@/src/types/model";
 import { SINGLE_LINE_MAX_FONT_SCALE, SPACING } from "@/src/ui/styles/metrics";
 import SecondaryText from "../common/SecondaryText";
 
-export default function DayFigures({
+export default function DayStatistics({
   record,
 }: {
   record: DayRecord;
@@ -21,7 +21,7 @@ export default function DayFigures({
   const { colors } = useAppTheme();
   const goodPct = computeGoodPct([record]);
   const percentage = formatPercentage(goodPct);
-  const figures = [
+  const metrics = [
     { label: TODAY_TEXT.warnings, value: String(record.warningCount) },
     {
       label: TODAY_TEXT.monitoringTime,
@@ -61,13 +61,13 @@ export default function DayFigures({
           ]}
         />
       </View>
-      <View style={styles.figures}>
-        {figures.map(({ label, value }) => (
+      <View style={styles.metrics}>
+        {metrics.map(({ label, value }) => (
           <View
             key={label}
             accessible
             aria-label={`${label}: ${value}`}
-            style={styles.figure}
+            style={styles.metric}
           >
             <Text variant="titleLarge">{value}</Text>
             <SecondaryText variant="bodySmall">{label}</SecondaryText>
@@ -87,11 +87,11 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   track: { height: 12, borderRadius: 6 },
-  figures: {
+  metrics: {
     flexDirection: "row",
     flexWrap: "wrap",
     gap: 12,
     marginVertical: SPACING.small,
   },
-  figure: { flexGrow: 1 },
+  metric: { flexGrow: 1 },
 });

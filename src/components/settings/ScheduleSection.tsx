@@ -8,7 +8,7 @@ import Section from "../common/Section";
 import SettingSwitchRow from "./SettingSwitchRow";
 import TimeRow from "./TimeRow";
 
-export default function QuietSection(): ReactNode {
+export default function ScheduleSection(): ReactNode {
   const dailyPauseOn = useAppSelector((state) => state.settings.dailyPauseOn);
   const startMinute = useAppSelector(
     (state) => state.settings.dailyPauseStartMinute,
