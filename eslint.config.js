@@ -40,6 +40,7 @@ const nativePackages = [
   "@notifee/react-native",
   "@react-native-async-storage/async-storage",
   "expo-intent-launcher",
+  "expo-navigation-bar",
   "expo-network",
 ];
 

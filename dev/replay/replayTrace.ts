@@ -1,8 +1,8 @@
 import { setImmediate } from "node:timers/promises";
-import { updateSettings } from "@/src/store/slices/settingsSlice";
 import type { Settings } from "@/src/types/model";
 import { FakePhone } from "@/test/fakes/fakePhone";
 import { VirtualClock } from "@/test/fakes/virtualClock";
+import { readStoredRecords, startInBackground } from "@/test/helpers/phone";
 import type { TraceRow } from "./parseTrace";
 
 interface ReplayResult {
@@ -33,17 +33,13 @@ export async function replayTrace(
 
   const phone = new FakePhone(clock);
   phone.device.motion = null;
-  const { store, persistence, controller } = phone.launchProcess();
-  await persistence.waitForRehydration();
-  store.dispatch(updateSettings(settings));
-  await controller.startMonitoring();
-  phone.appVisibility.setVisible(false);
+  await startInBackground(settings, phone);
 
   rowTimer.dueMs = 0;
   await clock.advanceTime(lastTimeMs - firstTimeMs);
-  await controller.stopMonitoring();
+  await phone.launchProcess().controller.stopMonitoring();
 
-  const records = Object.values(store.getState().records.days);
+  const records = readStoredRecords(phone);
   return {
     warningCount: records.reduce((sum, record) => sum + record.warningCount, 0),
     warningTimesMs: phone.notifier.warningCalls.map(

@@ -8,12 +8,10 @@ import BlockedWarningsAlert from "@/src/components/monitor/BlockedWarningsAlert"
 import ControlPanel from "@/src/components/monitor/ControlPanel";
 import StoppedBySystemAlert from "@/src/components/monitor/StoppedBySystemAlert";
 import NoticeSheet from "@/src/components/notice/NoticeSheet";
-import { useAppSelector } from "@/src/hooks/useStore";
+import { useAppSelector, useIsStarted } from "@/src/hooks/useStore";
 
 export default function MonitorScreen(): ReactNode {
-  const isStarted = useAppSelector(
-    (state) => state.monitor.status !== "stopped",
-  );
+  const isStarted = useIsStarted();
   const stoppedBySystem = useAppSelector(
     (state) => state.monitor.stoppedBySystem,
   );

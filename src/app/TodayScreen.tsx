@@ -7,15 +7,13 @@ import TodaySummary from "@/src/components/today/TodaySummary";
 import TrendSection from "@/src/components/today/TrendSection";
 import { useCurrentRecords } from "@/src/hooks/useCurrentRecords";
 import { useRuntime } from "@/src/hooks/useRuntime";
-import { useAppSelector } from "@/src/hooks/useStore";
+import { useIsStarted } from "@/src/hooks/useStore";
 import { createEmptyRecord } from "@/src/lib/statistics";
 
 export default function TodayScreen(): ReactNode {
   const { BannerSlot } = useRuntime().services;
   const { today, days } = useCurrentRecords();
-  const isStarted = useAppSelector(
-    (state) => state.monitor.status !== "stopped",
-  );
+  const isStarted = useIsStarted();
   const record = days[today];
 
   return (

@@ -1,4 +1,4 @@
-// docs/detection.md gives the reason for each value.
+// docs/detection.md, docs/architecture.md and docs/storage.md describe these rules.
 import type { IntervalSec } from "@/src/types/model";
 import { MINUTE_MS, SECOND_MS } from "./time";
 

@@ -17,6 +17,10 @@ export function useSelectorWhileVisible<Value>(
   );
 }
 
+export function useIsStarted(): boolean {
+  return useAppSelector((state) => state.monitor.status !== "stopped");
+}
+
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const dispatch = useDispatch();
   return (changes) => dispatch(updateSettings(changes));

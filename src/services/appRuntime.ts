@@ -20,10 +20,18 @@ export function createAppRuntime(services: Services): AppRuntime {
   );
   const controller = new MonitorController(services, store, persistence);
 
-  void runReportingErrors(services.errorReporter, async () => {
+  async function applyRetention(): Promise<void> {
     await persistence.waitForRehydration();
     await persistence.applyRetention(services.device.getState());
     await persistence.flushWrites();
+  }
+
+  void runReportingErrors(services.errorReporter, applyRetention);
+  // The service can keep one process alive for weeks, so opening the app counts as a start-up too.
+  services.appVisibility.addListener((isVisible) => {
+    if (isVisible) {
+      void runReportingErrors(services.errorReporter, applyRetention);
+    }
   });
 
   return { services, store, persistence, controller };

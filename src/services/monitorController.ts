@@ -130,7 +130,8 @@ export class MonitorController {
       (await this.notifications.startService(device.getState())) &&
       (await this.loop.startLoop());
     if (!isRunning) {
-      await this.closeSession({ stoppedBySystem: false });
+      const { stoppedBySystem } = this.store.getState().monitor;
+      await this.closeSession({ stoppedBySystem });
       return "startFailed";
     }
     const deviceState = device.getState();

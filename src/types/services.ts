@@ -38,6 +38,12 @@ export interface AppVisibility {
   addListener(listener: (isVisible: boolean) => void): Subscription;
 }
 
+export type IconStyle = "light" | "dark";
+
+export interface SystemNavigationBar {
+  setIconStyle(style: IconStyle): void;
+}
+
 export interface BuildInfo {
   appVersion: string;
   androidVersion: string;
@@ -60,6 +66,7 @@ export interface Services {
   sharing: Sharing;
   connectivity: Connectivity;
   appVisibility: AppVisibility;
+  navigationBar: SystemNavigationBar;
   buildInfo: BuildInfo;
   errorReporter: ErrorReporter;
   BannerSlot: ComponentType;

@@ -1,5 +1,5 @@
 import { startActivity } from "./intentLauncherNativeMock";
-import "./notifeeNativeMock";
+import { nativeState } from "./notifeeNativeMock";
 
 import { errorReporter } from "@/src/services/android/errorReporter";
 import { systemSettings } from "@/src/services/android/systemSettings";
@@ -42,6 +42,15 @@ test.each([
       expectedAction,
       expectedParams,
     );
+  },
+);
+
+test.each([true, false])(
+  "isBatteryOptimized follows the native value %s",
+  async (isOptimized) => {
+    nativeState.isBatteryOptimized = isOptimized;
+
+    expect(await systemSettings.isBatteryOptimized()).toBe(isOptimized);
   },
 );
 

@@ -4,7 +4,7 @@ import { emitBackgroundEvent, nativeState } from "./notifeeNativeMock";
 
 import { EventType } from "@notifee/react-native";
 import { render, screen } from "@testing-library/react-native";
-import { AppRegistry } from "react-native";
+import { AppRegistry, AppState } from "react-native";
 import type postureDevice from "@/modules/posture-device";
 import { pressButton, runStep } from "../helpers/app";
 import { createPhone, holdAngle, readStoredEvents } from "../helpers/phone";
@@ -40,6 +40,7 @@ function loadRootComponent() {
 
 test("index.ts monitors, warns and stops after its React tree is unmounted", async () => {
   const consoleError = jest.spyOn(console, "error");
+  AppState.currentState = "active";
   const RootComponent = loadRootComponent();
   render(<RootComponent />);
   await runStep(phone.clock.flushPromises);

@@ -33,6 +33,8 @@ function createNativeState() {
       { notification: Notification; trigger: Trigger }
     >(),
     authorizationStatus: 1,
+    blockedChannelId: "",
+    isBatteryOptimized: true,
     canStartService: true,
     isServiceStarted: false,
     isRunnerPending: false,
@@ -69,6 +71,11 @@ const nativeMethods = {
   requestPermission: () => ({
     authorizationStatus: nativeState.authorizationStatus,
   }),
+  getNotificationSettings: () => ({
+    authorizationStatus: nativeState.authorizationStatus,
+  }),
+  isChannelBlocked: (id: string) => id === nativeState.blockedChannelId,
+  isBatteryOptimizationEnabled: () => nativeState.isBatteryOptimized,
   createChannel: (channel: AndroidChannel) =>
     nativeState.channels.set(channel.id, channel),
   createChannels: (channels: AndroidChannel[]) =>

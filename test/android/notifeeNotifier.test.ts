@@ -1,16 +1,6 @@
-import {
-  emitBackgroundEvent,
-  emitForegroundEvent,
-  getChannel,
-  nativeState,
-  resetNativeState,
-} from "./notifeeNativeMock";
+import { getChannel, nativeState, resetNativeState } from "./notifeeNativeMock";
 
-import notifee, {
-  AndroidImportance,
-  EventType,
-  TriggerType,
-} from "@notifee/react-native";
+import notifee, { AndroidImportance, TriggerType } from "@notifee/react-native";
 import { NotifeeNotifier } from "@/src/services/android/notifier/notifeeNotifier";
 import type { PersistentContent } from "@/src/types/notifier";
 
@@ -34,6 +24,7 @@ test.each([
     nativeState.authorizationStatus = authorizationStatus;
 
     expect(await notifier.requestPermission()).toBe(expectedPermission);
+    expect(await notifier.getPermission()).toBe(expectedPermission);
   },
 );
 
@@ -138,6 +129,31 @@ describe("a warning", () => {
     expect(channel?.sound).toBe(options.soundOn ? "default" : undefined);
   });
 
+  test.each([
+    ["warning-sound", true],
+    ["warning-vibration", false],
+  ])(
+    "with sound only, when %s is blocked, is blocked: %s",
+    async (blockedChannelId, expected) => {
+      nativeState.blockedChannelId = blockedChannelId;
+      const options = { headsUp: true, soundOn: true, vibrationOn: false };
+
+      expect(await notifier.isWarningChannelBlocked(options)).toBe(expected);
+    },
+  );
+
+  test("can be cancelled", async () => {
+    await notifier.showWarning({
+      headsUp: true,
+      soundOn: true,
+      vibrationOn: true,
+    });
+
+    await notifier.cancelWarning();
+
+    expect(nativeState.displayed.size).toBe(0);
+  });
+
   test("shows its message for 4 s and opens the app", async () => {
     await notifier.showWarning({
       headsUp: true,
@@ -216,35 +232,4 @@ describe("the watchdog", () => {
 
     expect(nativeState.displayed.has(deliveredId)).toBe(false);
   });
-});
-
-describe.each([
-  ["foreground", emitForegroundEvent],
-  ["background", emitBackgroundEvent],
-])("in the %s", (_appState, emitEvent) => {
-  test.each([
-    ["ACTION_PRESS", { pressAction: { id: "pause" } }, ["pause"]],
-    ["ACTION_PRESS", { pressAction: { id: "resume" } }, ["resume"]],
-    ["ACTION_PRESS", { pressAction: { id: "stop" } }, ["stop"]],
-    ["PRESS", { pressAction: { id: "default" } }, ["bodyPressed"]],
-    ["DISMISSED", { notification: { id: "status" } }, ["persistentDismissed"]],
-    ["DISMISSED", { notification: { id: "warning" } }, []],
-    [
-      "DELIVERED",
-      { notification: { id: "watchdog-1" } },
-      ["watchdogDelivered"],
-    ],
-    ["DELIVERED", { notification: { id: "status" } }, []],
-    ["APP_BLOCKED", { blocked: true }, ["blockStateChanged"]],
-  ] as const)(
-    "%s with %j emits %j",
-    async (typeName, detail, expectedEvents) => {
-      const handler = jest.fn<Promise<void>, [string]>();
-      notifier.setEventHandler(handler);
-
-      await emitEvent({ type: EventType[typeName], detail });
-
-      expect(handler.mock.calls.flat()).toEqual(expectedEvents);
-    },
-  );
 });

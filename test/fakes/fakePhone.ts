@@ -8,6 +8,7 @@ import { FakeAppVisibility } from "./fakeAppVisibility";
 import { FakeConnectivity } from "./fakeConnectivity";
 import { FakeDevice } from "./fakeDevice";
 import { FakeErrorReporter } from "./fakeErrorReporter";
+import { FakeNavigationBar } from "./fakeNavigationBar";
 import { FakeNotifier } from "./fakeNotifier";
 import { FakeOverlay } from "./fakeOverlay";
 import { FakeSharing } from "./fakeSharing";
@@ -25,6 +26,7 @@ export class FakePhone implements Services {
   readonly connectivity = new FakeConnectivity();
   readonly appVisibility = new FakeAppVisibility();
   readonly systemSettings = new FakeSystemSettings(this.appVisibility);
+  readonly navigationBar = new FakeNavigationBar();
   readonly errorReporter = new FakeErrorReporter();
   readonly buildInfo: BuildInfo = {
     appVersion: "1.0.0",

@@ -102,27 +102,33 @@ test("a time zone change back to a recorded date adds to that record", async () 
 test.each([
   {
     hourCount: 23,
-    start: "2027-03-27T22:59:00Z",
-    offsetBefore: 60,
-    offsetAfter: 120,
+    startIsoTime: "2027-03-27T22:59:00Z",
+    initialOffsetMinutes: 60,
+    finalOffsetMinutes: 120,
     dates: ["2027-03-27", "2027-03-28", "2027-03-29"],
   },
   {
     hourCount: 25,
-    start: "2027-10-30T21:59:00Z",
-    offsetBefore: 120,
-    offsetAfter: 60,
+    startIsoTime: "2027-10-30T21:59:00Z",
+    initialOffsetMinutes: 120,
+    finalOffsetMinutes: 60,
     dates: ["2027-10-30", "2027-10-31", "2027-11-01"],
   },
 ])(
   "a $hourCount-hour day has the right total and appears once in the 7-day list",
-  async ({ hourCount, start, offsetBefore, offsetAfter, dates }) => {
-    const phone = createPhone(start);
-    phone.clock.utcOffsetMinutes = offsetBefore;
+  async ({
+    hourCount,
+    startIsoTime,
+    initialOffsetMinutes,
+    finalOffsetMinutes,
+    dates,
+  }) => {
+    const phone = createPhone(startIsoTime);
+    phone.clock.utcOffsetMinutes = initialOffsetMinutes;
     await startInBackground({}, phone);
 
     await advanceSeconds(phone, 60 + 2 * 3600);
-    phone.clock.utcOffsetMinutes = offsetAfter;
+    phone.clock.utcOffsetMinutes = finalOffsetMinutes;
     await advanceSeconds(phone, (hourCount - 2) * 3600 + 60);
     await phone.notifier.pressAction("stop");
 

@@ -104,15 +104,15 @@ test("a silent sensor shows in the status chip", async () => {
   expect(getStatusChip()).toHaveAccessibleName("Sensor unavailable");
 });
 
-describe("a refused notification permission", () => {
-  function renderRefusedStart() {
+describe("a denied notification permission", () => {
+  function renderDeniedStart() {
     const phone = createPhone();
     phone.notifier.promptAnswer = "denied";
     return renderMonitoringApp({}, phone);
   }
 
   test("prevents the start", async () => {
-    const phone = await renderRefusedStart();
+    const phone = await renderDeniedStart();
 
     expect(
       screen.getByRole("alert", { name: /needs to show notifications/ }),
@@ -122,7 +122,7 @@ describe("a refused notification permission", () => {
   });
 
   test("clears its error once the user grants it in system settings", async () => {
-    const phone = await renderRefusedStart();
+    const phone = await renderDeniedStart();
     await pressButton("Open settings");
     expect(phone.systemSettings.currentPage).toBe("notifications");
 

@@ -43,10 +43,11 @@ test.each([
 });
 
 test("the Dark theme overrides the system's", async () => {
-  await renderSettings();
+  const phone = await renderSettings();
 
   await pressButton("Dark");
 
+  expect(phone.navigationBar.iconStyle).toBe("light");
   expect(screen.getByText("Theme")).toHaveStyle({
     color: DARK_COLORS.onSurface,
   });

@@ -58,6 +58,7 @@ test("a service that ended in a surviving process shows the banner", async () =>
 
   expect(queryBanner()).toBeOnTheScreen();
   expect(getStatusChip()).toHaveAccessibleName("Stopped");
+  expect(phone.notifier.isWatchdogDisplayed).toBe(false);
 });
 
 test("a kill after Stop shows no banner", async () => {
@@ -90,6 +91,29 @@ test("Start again restarts monitoring", async () => {
   expect(queryBanner()).toBeNull();
   expect(getStatusChip()).toHaveAccessibleName("Monitoring");
 });
+
+test("a failed Start again keeps the banner", async () => {
+  const phone = await renderAfterKill();
+  phone.notifier.faults.rejectCalls("startService");
+
+  await pressButton("Start again");
+
+  expect(queryBanner()).toBeOnTheScreen();
+});
+
+test.each(["Start again", "Start Monitoring"])(
+  "a double tap on %s requests the permission once",
+  async (buttonLabel) => {
+    const phone = await renderAfterKill();
+    const requestPermission = jest.spyOn(phone.notifier, "requestPermission");
+    phone.notifier.faults.stallCalls("requestPermission");
+
+    await pressButton(buttonLabel);
+    await pressButton(buttonLabel);
+
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  },
+);
 
 test("Dismiss also cancels the pending watchdog", async () => {
   const phone = await renderAfterKill();

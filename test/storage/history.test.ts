@@ -34,6 +34,16 @@ describe("retention", () => {
     );
   });
 
+  test("also runs when the app opens in a long-lived process", async () => {
+    const phone = await startInBackground({}, createPhoneWithHistory());
+    phone.clock.shiftWallClock(21 * DAY_MS);
+
+    phone.appVisibility.setVisible(true);
+    await phone.clock.flushPromises();
+
+    expect(readStoredRecords(phone)).toHaveLength(70);
+  });
+
   test.each([
     [6, 90],
     [7, 0],

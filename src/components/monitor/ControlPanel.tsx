@@ -1,13 +1,15 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAppSelector } from "@/src/hooks/useStore";
+import { useAppSelector, useIsStarted } from "@/src/hooks/useStore";
 import Panel from "../common/Panel";
 import QuickToggle from "./QuickToggle";
 import SessionButtons from "./SessionButtons";
+import StartButton from "./StartButton";
 import StartErrorMessage from "./StartErrorMessage";
 import StatusChip from "./StatusChip";
 
 export default function ControlPanel(): ReactNode {
+  const isStarted = useIsStarted();
   const startError = useAppSelector((state) => state.monitor.startError);
 
   return (
@@ -20,7 +22,7 @@ export default function ControlPanel(): ReactNode {
         </View>
       </View>
       {startError && <StartErrorMessage startError={startError} />}
-      <SessionButtons />
+      {isStarted ? <SessionButtons /> : <StartButton />}
     </Panel>
   );
 }

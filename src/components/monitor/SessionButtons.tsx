@@ -8,34 +8,12 @@ import ActionButton from "../common/ActionButton";
 import PauseDialog from "./PauseDialog";
 
 export default function SessionButtons(): ReactNode {
-  const { controller, services } = useRuntime();
-  const status = useSelectorWhileVisible((state) => state.monitor.status);
-  const [isStarting, setIsStarting] = useState(false);
+  const { controller } = useRuntime();
+  const isPaused = useSelectorWhileVisible(
+    (state) => state.monitor.status === "paused",
+  );
   const [isPauseDialogVisible, setIsPauseDialogVisible] = useState(false);
 
-  async function startMonitoring(): Promise<void> {
-    if (isStarting) return;
-    setIsStarting(true);
-    setIsPauseDialogVisible(false);
-    await controller.startMonitoring();
-    setIsStarting(false);
-  }
-
-  if (status === "stopped") {
-    return (
-      <ActionButton
-        mode="contained"
-        icon="play"
-        loading={isStarting}
-        disabled={!services.device.hasAccelerometer()}
-        onPress={() => void startMonitoring()}
-      >
-        {MONITOR_TEXT.start}
-      </ActionButton>
-    );
-  }
-
-  const isPaused = status === "paused";
   return (
     <View style={styles.row}>
       {isPaused ? (

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { COMMON_TEXT } from "@/src/constants/strings/common";
 import { STOPPED_BY_SYSTEM_TEXT } from "@/src/constants/strings/monitor";
 import { useRuntime } from "@/src/hooks/useRuntime";
+import { useStartMonitoring } from "@/src/hooks/useStartMonitoring";
 import { useSystemActions } from "@/src/hooks/useSystemActions";
 import { useSystemStatus } from "@/src/hooks/useSystemStatus";
 import type { AppNavigation } from "@/src/types/navigation";
@@ -11,6 +12,7 @@ import AlertCard from "../common/AlertCard";
 export default function StoppedBySystemAlert(): ReactNode {
   const navigation = useNavigation<AppNavigation>();
   const { controller } = useRuntime();
+  const { startMonitoring } = useStartMonitoring();
   const { openSettingsPage } = useSystemActions();
   // Android shows no exclusion dialog for an app that is already excluded.
   const batteryPage =
@@ -34,7 +36,7 @@ export default function StoppedBySystemAlert(): ReactNode {
         },
       ]}
       actions={[
-        { label: startAgain, onPress: () => void controller.startMonitoring() },
+        { label: startAgain, onPress: startMonitoring },
         {
           label: COMMON_TEXT.dismiss,
           onPress: () => void controller.acknowledgeSystemStop(),

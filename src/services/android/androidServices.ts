@@ -5,6 +5,7 @@ import { buildInfo } from "./buildInfo";
 import { connectivity } from "./connectivity";
 import { deviceSensors } from "./deviceSensors";
 import { errorReporter } from "./errorReporter";
+import { navigationBar } from "./navigationBar";
 import { NotifeeNotifier } from "./notifier/notifeeNotifier";
 import { overlay } from "./overlay";
 import { sharing } from "./sharing";
@@ -20,6 +21,7 @@ export function createAndroidServices(): Omit<Services, "BannerSlot"> {
     sharing,
     connectivity,
     appVisibility,
+    navigationBar,
     buildInfo,
     errorReporter,
   };

@@ -48,7 +48,11 @@ export class Persistence {
    * redux-persist's own writes wait for a JS timer, which may not run in the background.
    */
   async flushWrites(): Promise<void> {
-    if (this.storage.listKeysWithFailedRead().length > 0) {
+    // A running retry has unblocked its row before merging it, so a flush waits for that too.
+    if (
+      this.mutex.isLocked() ||
+      this.storage.listKeysWithFailedRead().length > 0
+    ) {
       await this.retryFailedReads();
     }
     await Promise.all([
