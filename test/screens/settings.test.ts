@@ -166,6 +166,18 @@ describe("the daily pause", () => {
     expect(getStatusChip()).toHaveAccessibleName("Paused until 07:00");
   });
 
+  test("stores whole minutes when a fraction is typed", async () => {
+    const phone = await renderSettings();
+    await pressControl("switch", "Daily pause");
+    await pressButton("Pause starts");
+    await pressButton("toggle keyboard");
+
+    fireEvent.changeText(screen.getByDisplayValue("00"), ".5");
+    await pressButton("Save");
+
+    expect(getAppState(phone).settings.dailyPauseStartMinute).toBe(22 * 60);
+  });
+
   test("rejects a start time equal to the end time", async () => {
     const phone = await renderSettings();
 

@@ -46,8 +46,8 @@ export default function TimeRow({
     minutes: number;
   }): void {
     closePicker();
-    // The picker can return hour 24 for midnight.
-    onChange((hours % HOURS_PER_DAY) * 60 + minutes);
+    // The picker can return hour 24 for midnight, and a typed fraction such as ".5".
+    onChange((Math.floor(hours) % HOURS_PER_DAY) * 60 + Math.floor(minutes));
   }
 
   return (
