@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { ALERT_SETTINGS_TEXT } from "@/src/constants/strings/settings";
+import { WARNING_STYLE_TEXT } from "@/src/constants/strings/settings";
 import { useRuntime } from "./useRuntime";
 import { useSnackbar } from "./useSnackbar";
 import { useAppSelector, useUpdateSettings } from "./useStore";
@@ -29,7 +29,7 @@ export function useOverlaySwitch(): OverlaySwitch {
     if (!isVisible || step !== "awaitingReturn") return;
     setStep("idle");
     if (overlay.hasPermission()) updateSettings({ overlayOn: true });
-    else showSnackbar(ALERT_SETTINGS_TEXT.overlayDenied);
+    else showSnackbar(WARNING_STYLE_TEXT.overlayDenied);
   });
 
   useEffect(() => {

@@ -23,16 +23,18 @@ export function useSensorStatus(): SensorStatus {
 
     const nowMs = update.elapsedRealtimeMs;
     const followsGap = nowMs - lastUpdateMs.current > MAX_UPDATE_GAP_MS;
-    const durationMs = nowMs - measurement.current.startMs;
     lastUpdateMs.current = nowMs;
-    measurement.current.sampleCount += update.samples.length;
-    if (!followsGap && durationMs < MEASUREMENT_DURATION_MS) return;
+    if (followsGap) {
+      measurement.current = { startMs: nowMs, sampleCount: 0 };
+      return;
+    }
 
-    if (!followsGap)
-      setSampleRateHz(
-        (measurement.current.sampleCount * SECOND_MS) / durationMs,
-      );
-    measurement.current = { startMs: nowMs, sampleCount: 0 };
+    measurement.current.sampleCount += update.samples.length;
+    const { startMs, sampleCount } = measurement.current;
+    if (nowMs - startMs >= MEASUREMENT_DURATION_MS) {
+      setSampleRateHz((sampleCount * SECOND_MS) / (nowMs - startMs));
+      measurement.current = { startMs: nowMs, sampleCount: 0 };
+    }
   }, []);
   useLiveReadings(handleReading);
 

@@ -6,11 +6,12 @@ import { useSnackbar } from "./useSnackbar";
 import { useWarningOptions } from "./useWarningOptions";
 
 interface SystemActions {
+  /** Resolves false when no page opens. */
   openSettingsPage: (page: SettingsPage) => Promise<boolean>;
-  shareText: (message: string) => Promise<boolean>;
+  shareText: (message: string) => Promise<void>;
 }
 
-/** Actions that leave the app. A failed one is reported, explained in a snackbar, and resolves false. */
+/** Actions that leave the app. A failed one is reported and explained in a snackbar. */
 export function useSystemActions(): SystemActions {
   const { systemSettings, sharing, errorReporter } = useRuntime().services;
   const showSnackbar = useSnackbar();
@@ -34,7 +35,6 @@ export function useSystemActions(): SystemActions {
         sharing.shareText(message),
       );
       if (!isOpen) showSnackbar(COMMON_TEXT.shareFailed);
-      return isOpen;
     },
   };
 }

@@ -6,7 +6,7 @@ import {
   MAX_THRESHOLD_DEG,
   MIN_THRESHOLD_DEG,
 } from "@/src/constants/rules";
-import { WARNING_SETTINGS_TEXT } from "@/src/constants/strings/settings";
+import { WARNING_RULE_TEXT } from "@/src/constants/strings/settings";
 import { useAppTheme } from "@/src/hooks/useAppTheme";
 import { useAppSelector, useUpdateSettings } from "@/src/hooks/useStore";
 import { MIN_TOUCH_TARGET } from "@/src/ui/styles/metrics";
@@ -18,7 +18,7 @@ import SettingSwitchRow from "./SettingSwitchRow";
 
 const INTERVAL_OPTIONS = INTERVAL_OPTIONS_SEC.map((value) => ({
   value,
-  label: WARNING_SETTINGS_TEXT.formatIntervalOption(value),
+  label: WARNING_RULE_TEXT.formatIntervalOption(value),
 }));
 
 export default function WarningRuleSection(): ReactNode {
@@ -26,21 +26,20 @@ export default function WarningRuleSection(): ReactNode {
   const thresholdDeg = useAppSelector((state) => state.settings.thresholdDeg);
   const intervalSec = useAppSelector((state) => state.settings.intervalSec);
   const updateSettings = useUpdateSettings();
-  const thresholdDescription =
-    WARNING_SETTINGS_TEXT.formatThreshold(thresholdDeg);
+  const thresholdDescription = WARNING_RULE_TEXT.formatThreshold(thresholdDeg);
 
   return (
-    <Section title={WARNING_SETTINGS_TEXT.section}>
+    <Section title={WARNING_RULE_TEXT.section}>
       <Panel containsRows>
         <ControlRow
           icon="angle-acute"
-          title={WARNING_SETTINGS_TEXT.threshold}
+          title={WARNING_RULE_TEXT.threshold}
           description={thresholdDescription}
         >
           <Slider
             accessible
             role="slider"
-            accessibilityLabel={WARNING_SETTINGS_TEXT.threshold}
+            accessibilityLabel={WARNING_RULE_TEXT.threshold}
             accessibilityValue={{ text: thresholdDescription }}
             minimumValue={MIN_THRESHOLD_DEG}
             maximumValue={MAX_THRESHOLD_DEG}
@@ -57,8 +56,8 @@ export default function WarningRuleSection(): ReactNode {
         </ControlRow>
         <ControlRow
           icon="timer-outline"
-          title={WARNING_SETTINGS_TEXT.interval}
-          description={WARNING_SETTINGS_TEXT.formatInterval(intervalSec)}
+          title={WARNING_RULE_TEXT.interval}
+          description={WARNING_RULE_TEXT.formatInterval(intervalSec)}
         >
           <SegmentedChoice
             options={INTERVAL_OPTIONS}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { COMMON_TEXT } from "@/src/constants/strings/common";
 import {
-  ALERT_SETTINGS_TEXT,
+  WARNING_STYLE_TEXT,
   SWITCH_TEXT,
 } from "@/src/constants/strings/settings";
 import { useOverlaySwitch } from "@/src/hooks/useOverlaySwitch";
@@ -15,7 +15,7 @@ export default function WarningStyleSection(): ReactNode {
   const overlaySwitch = useOverlaySwitch();
 
   return (
-    <Section title={ALERT_SETTINGS_TEXT.section}>
+    <Section title={WARNING_STYLE_TEXT.section}>
       <Panel containsRows>
         <SettingSwitchRow settingName="soundOn" icon="volume-high" />
         <SettingSwitchRow settingName="vibrationOn" icon="vibrate" />
@@ -28,8 +28,8 @@ export default function WarningStyleSection(): ReactNode {
       </Panel>
       {overlaySwitch.isExplanationVisible && (
         <AppDialog
-          title={ALERT_SETTINGS_TEXT.overlayDialogTitle}
-          body={ALERT_SETTINGS_TEXT.overlayDialogBody}
+          title={WARNING_STYLE_TEXT.overlayDialogTitle}
+          body={WARNING_STYLE_TEXT.overlayDialogBody}
           confirmAction={{
             label: COMMON_TEXT.openSettings,
             onPress: () => void overlaySwitch.requestPermission(),

@@ -1,4 +1,5 @@
 import type { Band, PauseDuration, StartError } from "@/src/types/model";
+import { WATCHDOG_TEXT } from "./notifications";
 
 export const BAND_LABELS: Record<Band, string> = {
   lookingDown: "Looking down",
@@ -41,7 +42,7 @@ export const MONITOR_TEXT = {
 };
 
 export const STOPPED_BY_SYSTEM_TEXT = {
-  title: "Monitoring was stopped by the system",
+  title: WATCHDOG_TEXT.title,
   body: "A power saver, a restart or an update can do this.",
   startAgain: "Start again",
   batteryHelp: "Battery optimisation",

@@ -1,6 +1,6 @@
 import type { ThemeSetting } from "@/src/types/model";
 
-export const WARNING_SETTINGS_TEXT = {
+export const WARNING_RULE_TEXT = {
   section: "When to warn",
   threshold: "Warning angle",
   interval: "Warning interval",
@@ -44,7 +44,7 @@ export const SWITCH_TEXT = {
   },
 };
 
-export const ALERT_SETTINGS_TEXT = {
+export const WARNING_STYLE_TEXT = {
   section: "How to warn",
   overlayDialogTitle: "Allow the overlay",
   overlayDialogBody:

@@ -21,7 +21,7 @@ export class Persistence {
   readonly warningLog: WarningLog;
   private readonly persistor: Persistor;
   private readonly rehydration: Promise<void>;
-  /** Prevents a retry from merging a stored row twice, or after its deletion. */
+  /** Ensures that a retried row is merged once, before the next flush and never after its deletion. */
   private readonly mutex = new Mutex();
 
   constructor(
@@ -48,13 +48,7 @@ export class Persistence {
    * redux-persist's own writes wait for a JS timer, which may not run in the background.
    */
   async flushWrites(): Promise<void> {
-    // A running retry has unblocked its row before merging it, so a flush waits for that too.
-    if (
-      this.mutex.isLocked() ||
-      this.storage.listKeysWithFailedRead().length > 0
-    ) {
-      await this.retryFailedReads();
-    }
+    await this.retryFailedReads();
     await Promise.all([
       this.storage.retryFailedWrites(),
       this.persistor.flush(),
